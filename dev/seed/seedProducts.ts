@@ -1,0 +1,3 @@
+import type { Session } from "@workflows/session";
+
+export async function seedProducts(_session: Session): Promise<void> {}

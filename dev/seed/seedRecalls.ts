@@ -1,0 +1,3 @@
+import type { Session } from "@workflows/session";
+
+export async function seedRecalls(_session: Session): Promise<void> {}

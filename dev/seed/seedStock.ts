@@ -1,0 +1,3 @@
+import type { Session } from "@workflows/session";
+
+export async function seedStock(_session: Session): Promise<void> {}

@@ -1,0 +1,3 @@
+export function evaluateNames(records: unknown[]): unknown[] {
+  return records;
+}

@@ -1,0 +1,3 @@
+export function evaluateProducts(records: unknown[]): unknown[] {
+  return records;
+}

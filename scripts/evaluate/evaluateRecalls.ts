@@ -1,0 +1,6 @@
+export function evaluateRecalls(records: unknown[]): unknown[] {
+  return records;
+}
+export function evaluateMatches(recalls: unknown[], _products: unknown[]): unknown[] {
+  return recalls;
+}

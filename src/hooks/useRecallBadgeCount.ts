@@ -1,0 +1,3 @@
+export function useRecallBadgeCount(): number {
+  return 0;
+}

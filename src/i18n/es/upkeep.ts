@@ -1,0 +1,4 @@
+import type { upkeep as source } from "../en/upkeep";
+import type { Translation } from "../Translation";
+
+export const upkeep: Translation<typeof source> = {};

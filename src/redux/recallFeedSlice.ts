@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const recallFeedSlice = createSlice({ name: "recallFeed", initialState: {}, reducers: {} });

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const recipeSearchSlice = createSlice({
+  name: "recipeSearch",
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const stockViewSlice = createSlice({ name: "stockView", initialState: {}, reducers: {} });

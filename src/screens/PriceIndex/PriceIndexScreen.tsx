@@ -1,0 +1,3 @@
+export function PriceIndexScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AdProvider } from "./AdProvider";
+
+export const houseAdProvider: AdProvider = { showBanner: () => null };

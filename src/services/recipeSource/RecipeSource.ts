@@ -1,0 +1,3 @@
+export interface RecipeSource {
+  suggest(names: string[], language: string): Promise<unknown[]>;
+}

@@ -1,0 +1,6 @@
+import type { Language } from "@data/vocabulary";
+
+export interface Translator {
+  /** Translates English `texts`, and returns them in the same order. */
+  translate(texts: string[], language: Language): Promise<string[]>;
+}

@@ -1,0 +1,3 @@
+import type { Translator } from "./Translator";
+
+export const dictionaryTranslator: Translator = { translate: async (texts) => texts };
