@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import type { Store, StoreSummary } from "@domain/prices/store";
+import { normalizeText } from "@domain/text/normalize";
+
+import type { Executor } from "../Database";
+import { storeRowSchema } from "../schemas/shoppingRows";
+import { insertRows, selectRow, selectRows } from "../statements";
+
+const storeSchema = storeRowSchema.transform((row): Store => ({
+  id: row.id,
+  name: row.name,
+  isFavourite: row.is_favourite,
+}));
+
+function compareStores(first: Store, second: Store): number {
+  if (first.isFavourite !== second.isFavourite) return first.isFavourite ? -1 : 1;
+  return normalizeText(first.name) < normalizeText(second.name) ? -1 : 1;
+}
+
+/** Favourites first, then by name. SQLite's collations do not ignore accents. */
+export async function getStores(executor: Executor): Promise<Store[]> {
+  const stores = await selectRows(executor, storeSchema, "SELECT * FROM stores");
+  return stores.sort(compareStores);
+}
+
+export async function getStoreSummaries(executor: Executor): Promise<StoreSummary[]> {
+  const counts = await selectRows(
+    executor,
+    z.object({ store_id: z.string(), price_count: z.int() }),
+    "SELECT store_id, count(*) AS price_count FROM price_records GROUP BY store_id",
+  );
+  const priceCounts = new Map(counts.map((row) => [row.store_id, row.price_count]));
+  const stores = await getStores(executor);
+  return stores.map((store) => ({ ...store, priceCount: priceCounts.get(store.id) ?? 0 }));
+}
+
+export function findStore(executor: Executor, storeId: string): Promise<Store | null> {
+  return selectRow(executor, storeSchema, "SELECT * FROM stores WHERE id = ?", [storeId]);
+}
+
+export function saveStore(executor: Executor, store: Store): Promise<void> {
+  const row = { id: store.id, name: store.name, is_favourite: Number(store.isFavourite) };
+  return insertRows(executor, "stores", [row], ["id"]);
+}
+
+/** Its price records go with it. */
+export async function deleteStore(executor: Executor, storeId: string): Promise<void> {
+  await executor.run("DELETE FROM stores WHERE id = ?", [storeId]);
+}

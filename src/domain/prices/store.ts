@@ -1,0 +1,3 @@
+export type Store = { id: string; name: string; isFavourite: boolean };
+
+export type StoreSummary = Store & { priceCount: number };
