@@ -1,4 +1,6 @@
-import type { Language } from "@data/vocabulary";
+import { z } from "zod";
+
+import { LANGUAGES } from "@data/vocabulary";
 
 export const PRODUCT_TYPES = ["food", "beauty", "petfood", "product"] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
@@ -9,39 +11,53 @@ export type NutriGrade = (typeof NUTRI_GRADES)[number];
 export const ECO_GRADES = ["a-plus", "a", "b", "c", "d", "e", "f"] as const;
 export type EcoGrade = (typeof ECO_GRADES)[number];
 
-export type NovaGroup = 1 | 2 | 3 | 4;
+export const NOVA_GROUPS = [1, 2, 3, 4] as const;
+export type NovaGroup = (typeof NOVA_GROUPS)[number];
 
-export type PackSize = { amount: number; unit: "g" | "ml" };
+export const NUTRIENTS = ["fat", "saturated-fat", "sugars", "salt"] as const;
+
+export const NUTRIENT_LEVELS = ["low", "moderate", "high"] as const;
+export type NutrientLevel = (typeof NUTRIENT_LEVELS)[number];
+
+export const packSizeSchema = z.object({
+  amount: z.number().positive(),
+  unit: z.enum(["g", "ml"]),
+});
+export type PackSize = z.infer<typeof packSizeSchema>;
+
+const textSchema = z.string().nullable();
+const localizedTextsSchema = z.partialRecord(z.enum(LANGUAGES), z.string());
+const textListSchema = z.array(z.string());
+
+export const productFactsSchema = z.object({
+  productType: z.enum(PRODUCT_TYPES),
+  /** Main language of the record. */
+  languageCode: textSchema,
+  name: textSchema,
+  localizedNames: localizedTextsSchema,
+  genericName: textSchema,
+  brands: textListSchema,
+  /** Free text, such as "4 x 125 g". */
+  quantityText: textSchema,
+  packSize: packSizeSchema.nullable(),
+  imageUrl: textSchema,
+  nutriGrade: z.enum(NUTRI_GRADES).nullable(),
+  ecoGrade: z.enum(ECO_GRADES).nullable(),
+  novaGroup: z.literal(NOVA_GROUPS).nullable(),
+  nutrientLevels: z.partialRecord(z.enum(NUTRIENTS), z.enum(NUTRIENT_LEVELS).optional()),
+  /** Ingredient texts keep the provider's markup; HTML entities are decoded. */
+  ingredientsText: textSchema,
+  /** Declared language of `ingredientsText`, which contributors sometimes get wrong. */
+  ingredientsLanguageCode: textSchema,
+  localizedIngredientsTexts: localizedTextsSchema,
+  allergenTags: textListSchema,
+  traceTags: textListSchema,
+  ingredientTags: textListSchema,
+  ingredientAnalysisTags: textListSchema,
+  additiveTags: textListSchema,
+  labelTags: textListSchema,
+  categoryTags: textListSchema,
+});
 
 /** What Open Food Facts states about a product, validated. Absent and blank values are `null`. */
-export type ProductFacts = {
-  productType: ProductType;
-  /** Main language of the record. */
-  languageCode: string | null;
-  name: string | null;
-  localizedNames: Partial<Record<Language, string>>;
-  genericName: string | null;
-  brands: string[];
-  /** Free text, such as "4 x 125 g". */
-  quantityText: string | null;
-  packSize: PackSize | null;
-  imageUrl: string | null;
-  nutriGrade: NutriGrade | null;
-  ecoGrade: EcoGrade | null;
-  novaGroup: NovaGroup | null;
-  nutrientLevels: Partial<
-    Record<"fat" | "saturated-fat" | "sugars" | "salt", "low" | "moderate" | "high">
-  >;
-  /** Ingredient texts keep the provider's markup; HTML entities are decoded. */
-  ingredientsText: string | null;
-  /** Declared language of `ingredientsText`, which contributors sometimes get wrong. */
-  ingredientsLanguageCode: string | null;
-  localizedIngredientsTexts: Partial<Record<Language, string>>;
-  allergenTags: string[];
-  traceTags: string[];
-  ingredientTags: string[];
-  ingredientAnalysisTags: string[];
-  additiveTags: string[];
-  labelTags: string[];
-  categoryTags: string[];
-};
+export type ProductFacts = z.infer<typeof productFactsSchema>;
