@@ -1,0 +1,47 @@
+import type { StockItem, StockSubject } from "@domain/stock/stockItem";
+import { normalizeText } from "@domain/text/normalize";
+
+import type { Executor } from "../Database";
+import { stockItemRowSchema } from "../schemas/stockItemRow";
+import { buildSearchCondition, selectRows } from "../statements";
+
+/** Both bounds keep the cost of a read independent of the size of the history. */
+const HISTORY_LENGTH = 12;
+const AUTOCOMPLETE_WINDOW = 1000;
+
+/** The latest entries of a product, newest first. Without a barcode, its name identifies it. */
+export function getStockHistory(
+  executor: Executor,
+  { barcode, name }: Pick<StockSubject, "barcode" | "name">,
+): Promise<StockItem[]> {
+  return selectRows(
+    executor,
+    stockItemRowSchema,
+    `SELECT * FROM stock_items WHERE ${barcode === null ? "name_key" : "barcode"} = ?
+     ORDER BY added_at DESC, rowid DESC LIMIT ${HISTORY_LENGTH}`,
+    [barcode ?? normalizeText(name)],
+  );
+}
+
+/** The latest entry of each recently stocked name that contains `searchText`, newest first. */
+export function searchStockHistory(
+  executor: Executor,
+  searchText: string,
+  limit: number,
+): Promise<StockItem[]> {
+  const condition = buildSearchCondition("name_key", searchText);
+  return selectRows(
+    executor,
+    stockItemRowSchema,
+    `SELECT stock_items.* FROM (
+       SELECT row_id, max(added_at) AS last_added_at
+       FROM (
+         SELECT rowid AS row_id, added_at, name_key FROM stock_items
+         ORDER BY added_at DESC LIMIT ${AUTOCOMPLETE_WINDOW}
+       )
+       WHERE ${condition.sql} GROUP BY name_key
+     ) JOIN stock_items ON stock_items.rowid = row_id
+     WHERE name IS NOT barcode ORDER BY last_added_at DESC LIMIT ?`,
+    [...condition.parameters, limit],
+  );
+}

@@ -1,0 +1,104 @@
+import { z } from "zod";
+
+import { STORAGE_LOCATIONS, type StorageLocation } from "@data/vocabulary";
+import type { CalendarDate } from "@domain/date/calendarDate";
+import type { StockItem } from "@domain/stock/stockItem";
+import type { SqlValue } from "@services/sqlite/SqliteDriver";
+
+import type { Executor } from "../Database";
+import { stockItemRowSchema, toStockItemRow } from "../schemas/stockItemRow";
+import { buildSearchCondition, insertRows, JSON_LIST, selectRow, selectRows } from "../statements";
+
+export const STOCK_TABLE = "stock_items";
+
+export type StockFilter =
+  | { kind: "all" }
+  | { kind: "location"; location: StorageLocation }
+  | { kind: "search"; text: string }
+  | { kind: "barcode"; barcode: string }
+  | { kind: "ids"; ids: readonly string[] }
+  /** Due on or before `lastDate`. */
+  | { kind: "due"; lastDate: CalendarDate };
+
+type PageRange = { limit: number; offset: number };
+
+const ALL_ROWS: PageRange = { limit: -1, offset: 0 };
+
+function buildFilterCondition(filter: StockFilter): { sql: string; parameters: SqlValue[] } {
+  switch (filter.kind) {
+    case "all":
+      return { sql: "TRUE", parameters: [] };
+    case "location":
+      return { sql: "location = ?", parameters: [filter.location] };
+    case "search":
+      return buildSearchCondition("search_text", filter.text);
+    case "barcode":
+      return { sql: "barcode = ?", parameters: [filter.barcode] };
+    case "ids":
+      return { sql: `id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.ids)] };
+    case "due":
+      return { sql: "due_date <= ?", parameters: [filter.lastDate] };
+  }
+}
+
+/** Active items by due date, those without a date last. */
+export function listActiveStockItems(
+  executor: Executor,
+  filter: StockFilter = { kind: "all" },
+  { limit, offset }: PageRange = ALL_ROWS,
+): Promise<StockItem[]> {
+  const condition = buildFilterCondition(filter);
+  return selectRows(
+    executor,
+    stockItemRowSchema,
+    `SELECT * FROM stock_items WHERE status = 'active' AND ${condition.sql}
+     ORDER BY due_date NULLS LAST, name_key, id LIMIT ? OFFSET ?`,
+    [...condition.parameters, limit, offset],
+  );
+}
+
+const countRowSchema = z.object({ item_count: z.int() });
+
+export async function countActiveStockItems(
+  executor: Executor,
+  filter: StockFilter,
+): Promise<number> {
+  const condition = buildFilterCondition(filter);
+  const row = await selectRow(
+    executor,
+    countRowSchema,
+    `SELECT count(*) AS item_count FROM stock_items WHERE status = 'active' AND ${condition.sql}`,
+    condition.parameters,
+  );
+  return row?.item_count ?? 0;
+}
+
+const locationCountRowSchema = countRowSchema.extend({ location: z.enum(STORAGE_LOCATIONS) });
+
+export async function countStockItemsByLocation(
+  executor: Executor,
+): Promise<Record<StorageLocation, number>> {
+  const rows = await selectRows(
+    executor,
+    locationCountRowSchema,
+    `SELECT location, count(*) AS item_count FROM stock_items
+     WHERE status = 'active' GROUP BY location`,
+  );
+  const counts = { fridge: 0, freezer: 0, pantry: 0 };
+  for (const row of rows) counts[row.location] = row.item_count;
+  return counts;
+}
+
+/** Finds an item of any status. */
+export function findStockItem(executor: Executor, id: string): Promise<StockItem | null> {
+  return selectRow(executor, stockItemRowSchema, "SELECT * FROM stock_items WHERE id = ?", [id]);
+}
+
+/** Inserts each item, or replaces the one with its id. */
+export function saveStockItems(executor: Executor, items: readonly StockItem[]): Promise<void> {
+  return insertRows(executor, STOCK_TABLE, items.map(toStockItemRow), ["id"]);
+}
+
+export async function deleteStockItemRow(executor: Executor, id: string): Promise<void> {
+  await executor.run("DELETE FROM stock_items WHERE id = ?", [id]);
+}

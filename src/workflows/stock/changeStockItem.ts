@@ -1,0 +1,60 @@
+import {
+  deleteStockItemRow,
+  findStockItem,
+  saveStockItems,
+} from "@db/repositories/stockRepository";
+import { subtractQuantity } from "@domain/stock/quantity";
+import type { StockDraft, StockItem, StockStatus } from "@domain/stock/stockItem";
+
+import type { Session } from "../session";
+
+/** `after` is `null` for a deleted item. Pass the change to `undoStockChange` to revert it. */
+export type StockChange = { before: StockItem; after: StockItem | null };
+
+/** Resolves to `null` if the item is no longer active, so a repeated tap changes nothing. */
+function changeActiveItem(
+  { database }: Session,
+  id: string,
+  applyChange: (item: StockItem) => StockItem | null,
+): Promise<StockChange | null> {
+  return database.runInTransaction(async (transaction) => {
+    const before = await findStockItem(transaction, id);
+    if (before?.status !== "active") return null;
+    const after = applyChange(before);
+    await (after ? saveStockItems(transaction, [after]) : deleteStockItemRow(transaction, id));
+    return { before, after };
+  });
+}
+
+function endItem({ services }: Session, item: StockItem, status: StockStatus): StockItem {
+  return { ...item, status, endedAt: services.clock.getNow().toISOString() };
+}
+
+export function updateStockItem(session: Session, id: string, changes: Partial<StockDraft>) {
+  return changeActiveItem(session, id, (item) => ({ ...item, ...changes }));
+}
+
+export function consumeStockItem(session: Session, id: string) {
+  return changeActiveItem(session, id, (item) => endItem(session, item, "consumed"));
+}
+
+/** Lowers the quantity by exactly `usedQuantity`. Reaching zero consumes the item. */
+export function consumeStockQuantity(session: Session, id: string, usedQuantity: string) {
+  return changeActiveItem(session, id, (item) => {
+    const remainder = { ...item, quantity: subtractQuantity(item.quantity, usedQuantity) };
+    return remainder.quantity === "0" ? endItem(session, remainder, "consumed") : remainder;
+  });
+}
+
+export function discardStockItem(session: Session, id: string) {
+  return changeActiveItem(session, id, (item) => endItem(session, item, "discarded"));
+}
+
+/** For an entry made by mistake: it leaves no trace in the history or the waste summary. */
+export function deleteStockItem(session: Session, id: string) {
+  return changeActiveItem(session, id, () => null);
+}
+
+export function undoStockChange({ database }: Session, { before }: StockChange): Promise<void> {
+  return saveStockItems(database, [before]);
+}
