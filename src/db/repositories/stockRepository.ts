@@ -17,6 +17,8 @@ export type StockFilter =
   | { kind: "search"; text: string }
   | { kind: "barcode"; barcode: string }
   | { kind: "ids"; ids: readonly string[] }
+  /** Without a barcode, and added at or after the instant `addedSince`. */
+  | { kind: "unscanned"; addedSince: string }
   /** Due on or before `lastDate`. */
   | { kind: "due"; lastDate: CalendarDate };
 
@@ -36,6 +38,8 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
       return { sql: "barcode = ?", parameters: [filter.barcode] };
     case "ids":
       return { sql: `id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.ids)] };
+    case "unscanned":
+      return { sql: "barcode IS NULL AND added_at >= ?", parameters: [filter.addedSince] };
     case "due":
       return { sql: "due_date <= ?", parameters: [filter.lastDate] };
   }

@@ -1,0 +1,33 @@
+import type { Executor } from "@db/Database";
+import { listActiveStockItems, saveStockItems } from "@db/repositories/stockRepository";
+import { addCalendarDays, toLocalInstant, type CalendarDate } from "@domain/date/calendarDate";
+import type { StockItem, StockSubject } from "@domain/stock/stockItem";
+import { normalizeText } from "@domain/text/normalize";
+
+/** Shopping is put away on the day or the next; an older item is a different pack. */
+const MAX_AGE_DAYS = 1;
+
+/** A just-added item without a barcode that is probably the scanned pack of `subject`. */
+export async function findUnscannedStockItem(
+  executor: Executor,
+  subject: Pick<StockSubject, "name" | "foodId">,
+  today: CalendarDate,
+): Promise<StockItem | null> {
+  const addedSince = toLocalInstant(addCalendarDays(today, -MAX_AGE_DAYS), 0).toISOString();
+  const items = await listActiveStockItems(executor, { kind: "unscanned", addedSince });
+  const nameKey = normalizeText(subject.name);
+  return (
+    items.find((item) => normalizeText(item.name) === nameKey) ??
+    items.find((item) => item.foodId !== null && item.foodId === subject.foodId) ??
+    null
+  );
+}
+
+/** The item gains the product's verdict and recall checks, and keeps its name, quantity and date. */
+export function attachBarcode(
+  executor: Executor,
+  item: StockItem,
+  { barcode, brand }: Pick<StockSubject, "barcode" | "brand">,
+): Promise<void> {
+  return saveStockItems(executor, [{ ...item, barcode, brand: item.brand ?? brand }]);
+}
