@@ -1,0 +1,98 @@
+import { z } from "zod";
+
+import type { CalendarDate } from "@domain/date/calendarDate";
+import type { RecallLot } from "@domain/recalls/recall";
+import {
+  compareByUrgency,
+  getRecentConsumptionStart,
+  MATCH_KINDS,
+  type MatchKind,
+  type StockMatch,
+} from "@domain/recalls/recallMatch";
+
+import type { Executor } from "../Database";
+import { FEED_RECALL_COLUMNS, stockMatchRowSchema } from "../schemas/recallRows";
+import { insertRows, JSON_LIST, selectRows } from "../statements";
+
+/** The tables that `getOpenMatchKinds` and `getRecalledItemIds` read. */
+export const OPEN_MATCH_TABLES = ["recall_matches", "recall_answers"] as const;
+
+/** The tables that `getStockMatches` reads. */
+export const STOCK_MATCH_TABLES = [...OPEN_MATCH_TABLES, "recalls", "stock_items"] as const;
+
+export type MatchRecord = {
+  itemId: string;
+  recallId: string;
+  kind: MatchKind;
+  isEarlier: boolean;
+  lots: RecallLot[];
+};
+
+/** Returns the strongest open match of each of the active items `itemIds` that has one. */
+export async function getOpenMatchKinds(
+  executor: Executor,
+  itemIds: readonly string[],
+): Promise<Map<string, MatchKind>> {
+  // min() selects "barcode" over "possible".
+  const rows = await selectRows(
+    executor,
+    z.object({ item_id: z.string(), kind: z.enum(MATCH_KINDS) }),
+    `SELECT item_id, min(kind) AS kind
+     FROM recall_matches LEFT JOIN recall_answers USING (item_id, recall_id)
+     WHERE item_id IN ${JSON_LIST} AND NOT is_earlier AND answer IS NOT 'not_my_lot'
+     GROUP BY item_id`,
+    [JSON.stringify(itemIds)],
+  );
+  return new Map(rows.map((row) => [row.item_id, row.kind]));
+}
+
+/** Returns those of the active items `itemIds` that have an open match, possible ones included. */
+export async function getRecalledItemIds(
+  executor: Executor,
+  itemIds: readonly string[],
+): Promise<Set<string>> {
+  return new Set((await getOpenMatchKinds(executor, itemIds)).keys());
+}
+
+/** Returns every match of active and recently consumed items, most urgent first. */
+export async function getStockMatches(
+  executor: Executor,
+  today: CalendarDate,
+): Promise<StockMatch[]> {
+  // CROSS JOIN fixes the join order: there are far fewer matches than items or recalls.
+  const matches = await selectRows(
+    executor,
+    stockMatchRowSchema,
+    `SELECT ${FEED_RECALL_COLUMNS}, kind, is_earlier, lots, item_id, name, barcode, lot, location,
+       expiry_date, is_date_estimated, ended_at,
+       iif(status = 'active' AND answer = 'acknowledged', NULL, answer) AS answer
+     FROM recall_matches
+     LEFT JOIN recall_answers USING (item_id, recall_id)
+     CROSS JOIN stock_items ON stock_items.id = item_id
+     CROSS JOIN recalls ON recalls.id = recall_id
+     WHERE status = 'active'
+       OR (status = 'consumed' AND ended_at >= ? AND kind = 'barcode' AND NOT is_earlier)
+     ORDER BY name_key, item_id`,
+    [getRecentConsumptionStart(today).toISOString()],
+  );
+  return matches.sort(compareByUrgency);
+}
+
+/** Makes `matches` the only matches of `itemIds`. It writes nothing if there are none either way. */
+export async function replaceMatches(
+  transaction: Executor,
+  itemIds: readonly string[],
+  matches: readonly MatchRecord[],
+): Promise<void> {
+  await transaction.run(`DELETE FROM recall_matches WHERE item_id IN ${JSON_LIST}`, [
+    JSON.stringify(itemIds),
+  ]);
+  const rows = matches.map((match) => ({
+    item_id: match.itemId,
+    recall_id: match.recallId,
+    kind: match.kind,
+    is_earlier: Number(match.isEarlier),
+    lots: JSON.stringify(match.lots),
+  }));
+  await insertRows(transaction, "recall_matches", rows);
+}

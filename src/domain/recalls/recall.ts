@@ -1,0 +1,70 @@
+import type { AllergenId, DateType } from "@data/vocabulary";
+
+import type { RecallCategory, RecallInstruction, RecallRisk } from "./recallVocabulary";
+import type { CalendarDate } from "../date/calendarDate";
+
+/** One line of a notice's product identification. Any field may be missing. */
+export type RecallLot = {
+  /** The digits as listed, not normalized. A placeholder counts as missing. */
+  code: string | null;
+  lotText: string | null;
+  dateType: DateType | null;
+  startDate: CalendarDate | null;
+  /** Set only when the notice gives a range. */
+  endDate: CalendarDate | null;
+};
+
+/** What a row of the feed shows. Free text is French and lower case, as published. */
+export type RecallSummary = {
+  /** `numero_fiche`, the only identifier that survives a correction. */
+  id: string;
+  version: number;
+  /** Paris local time without an offset, `YYYY-MM-DDTHH:mm:ss`. It is never converted. */
+  publishedAt: string;
+  category: RecallCategory;
+  title: string;
+  /** `null` for a placeholder such as "sans marque". */
+  brand: string | null;
+  risks: RecallRisk[];
+  /** The allergens that the reason names. */
+  allergenIds: AllergenId[];
+  imageUrl: string | null;
+};
+
+/** The part of a notice that only the detail screen shows. */
+export type RecallNotice = {
+  description: string | null;
+  packaging: string | null;
+  reason: string | null;
+  /** Published risk labels that `RecallRisk` does not cover. */
+  otherRisks: string[];
+  instructions: RecallInstruction[];
+  /** Published instructions that `RecallInstruction` does not cover. */
+  otherInstructions: string[];
+  healthAdvice: string | null;
+  distributors: string | null;
+  saleArea: string | null;
+  saleStartDate: CalendarDate | null;
+  saleEndDate: CalendarDate | null;
+  compensation: string | null;
+  contact: string | null;
+  additionalInformation: string | null;
+  noticeUrl: string | null;
+  productListUrl: string | null;
+};
+
+export type Recall = RecallSummary & {
+  /** Normalized barcodes that identify a product in any shop. */
+  barcodes: string[];
+  lots: RecallLot[];
+  notice: RecallNotice;
+};
+
+/** A recall with the state that this device keeps about it. */
+export type FeedRecall = RecallSummary & { isSeen: boolean; isWithdrawn: boolean };
+
+export type StoredRecall = Recall & FeedRecall;
+
+export function getPublicationDate({ publishedAt }: { publishedAt: string }): CalendarDate {
+  return publishedAt.slice(0, 10);
+}

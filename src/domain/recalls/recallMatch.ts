@@ -1,0 +1,104 @@
+import type { StorageLocation } from "@data/vocabulary";
+
+import type { FeedRecall, RecallLot } from "./recall";
+import { addCalendarDays, toLocalInstant, type CalendarDate } from "../date/calendarDate";
+import { splitWords } from "../text/normalize";
+
+export const MATCH_KINDS = ["barcode", "possible"] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
+
+/**
+ * `acknowledged` closes the match of an item already consumed. "Thrown away or returned" is not
+ * stored as an answer: it discards the item, and a discarded item has no match.
+ */
+export const MATCH_ANSWERS = ["not_my_lot", "acknowledged"] as const;
+export type MatchAnswer = (typeof MATCH_ANSWERS)[number];
+
+const RECENT_CONSUMPTION_DAY_COUNT = 60;
+
+/** A product or stock item to check. `barcode` is normalized. */
+export type RecallSubject = { barcode: string | null; name: string | null; brand: string | null };
+
+/** A recall that concerns a product, whether or not it is in stock. */
+export type ProductRecall = { recall: FeedRecall; kind: MatchKind; isEarlier: boolean };
+
+export type MatchedItem = {
+  id: string;
+  name: string;
+  barcode: string | null;
+  lot: string | null;
+  location: StorageLocation;
+  expiryDate: CalendarDate | null;
+  isDateEstimated: boolean;
+  /** `null` while the item is in stock. */
+  consumedDate: CalendarDate | null;
+};
+
+/** A recall that concerns an item in stock or recently consumed. */
+export type StockMatch = ProductRecall & {
+  item: MatchedItem;
+  /** The lots that the notice lists for this item. */
+  lots: RecallLot[];
+  answer: MatchAnswer | null;
+};
+
+export type MatchStatus = "open" | "consumed" | "earlier" | "answered";
+
+export function getMatchStatus({ answer, isEarlier, item }: StockMatch): MatchStatus {
+  if (answer !== null) return "answered";
+  if (isEarlier) return "earlier";
+  return item.consumedDate === null ? "open" : "consumed";
+}
+
+/** Whether the match notifies, and counts on Home and on the tab's badge. */
+export function needsAnswer(match: StockMatch): boolean {
+  const status = getMatchStatus(match);
+  return status === "open" || status === "consumed";
+}
+
+/** Open before earlier, then barcode before possible, then the newest. */
+export function compareByUrgency(first: ProductRecall, second: ProductRecall): number {
+  return (
+    Number(first.isEarlier) - Number(second.isEarlier) ||
+    MATCH_KINDS.indexOf(first.kind) - MATCH_KINDS.indexOf(second.kind) ||
+    Date.parse(second.recall.publishedAt) - Date.parse(first.recall.publishedAt)
+  );
+}
+
+/** An item consumed at or after this instant still matches. */
+export function getRecentConsumptionStart(today: CalendarDate): Date {
+  return toLocalInstant(addCalendarDays(today, -RECENT_CONSUMPTION_DAY_COUNT), 0);
+}
+
+type Pack = { addedDate: CalendarDate; isInFreezer: boolean; expiryDate: CalendarDate | null };
+
+export function isDateInLot(date: CalendarDate, { startDate, endDate }: RecallLot): boolean {
+  const firstDate = startDate ?? endDate;
+  const lastDate = endDate ?? startDate;
+  return firstDate !== null && lastDate !== null && firstDate <= date && date <= lastDate;
+}
+
+/** Whether every recalled pack had expired before `pack` was added. An undated lot never has. */
+export function isEarlierRecall(lots: readonly RecallLot[], pack: Pack): boolean {
+  if (pack.isInFreezer || lots.length === 0) return false;
+  return lots.every((lot) => {
+    const dates = [lot.startDate, lot.endDate].filter((date) => date !== null);
+    const hasExpired = dates.length > 0 && dates.every((date) => date < pack.addedDate);
+    return hasExpired && !(pack.expiryDate !== null && isDateInLot(pack.expiryDate, lot));
+  });
+}
+
+/** Identifies what a match covers, so that a correction that widens it can be detected. */
+export function listCoverageKeys({ kind, lots }: Pick<StockMatch, "kind" | "lots">): string[] {
+  const lotKeys = lots.map((lot) =>
+    [splitWords(lot.lotText ?? "").join(""), lot.startDate, lot.endDate].join("/"),
+  );
+  return kind === "barcode" ? ["barcode", ...lotKeys] : lotKeys;
+}
+
+export function hasWiderCoverage(
+  match: Pick<StockMatch, "kind" | "lots">,
+  previousKeys: readonly string[],
+): boolean {
+  return listCoverageKeys(match).some((key) => !previousKeys.includes(key));
+}
