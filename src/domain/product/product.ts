@@ -3,6 +3,7 @@ import type { ListCategory, StorageLocation } from "@data/vocabulary";
 
 import type { PackSize, ProductFacts } from "./productFacts";
 import type { ProductAnalysis } from "../safety/productAnalysis";
+import type { StockSubject } from "../stock/stockItem";
 
 export const LOOKUP_STATUSES = ["pending", "found", "not_found"] as const;
 export type LookupStatus = (typeof LOOKUP_STATUSES)[number];
@@ -62,4 +63,10 @@ export function findCorrectedFields(
     ...(category !== currentIdentity.category && { category }),
     ...(foodId !== currentIdentity.foodId && { foodId }),
   };
+}
+
+/** A product without a name is stocked under its barcode, and renamed when it gets one. */
+export function toStockSubject(product: ProductSummary): StockSubject & { barcode: string } {
+  const { barcode, name, brand, foodId, category, location } = product;
+  return { barcode, name: name ?? barcode, brand, foodId, category, location };
 }

@@ -1,0 +1,19 @@
+import type { Executor } from "@db/Database";
+import { insertPendingProduct, mergeProductCorrection } from "@db/repositories/productRepository";
+import type { ProductCorrection } from "@domain/product/product";
+
+import { completeProductStock } from "./completeProductStock";
+
+/**
+ * Saves the user's edit of a product, or a manual product: a correction of a barcode that has no
+ * facts. A pending lookup still runs, so the provider's allergens are added when it answers.
+ */
+export async function correctProduct(
+  transaction: Executor,
+  barcode: string,
+  correction: ProductCorrection,
+): Promise<void> {
+  await insertPendingProduct(transaction, barcode);
+  await mergeProductCorrection(transaction, barcode, correction);
+  await completeProductStock(transaction, barcode);
+}
