@@ -79,7 +79,9 @@ export function createStockDraft(
   const locationChoice = history.find(
     (entry) => entry.isLocationUserSet && isRepresentative(entry),
   );
-  const { foodId, category } = foodChoice ?? subject;
+  // A name that the catalog does not know can still be one that an earlier scan identified.
+  const identifiedEntry = [subject, ...history].find((entry) => entry.foodId !== null);
+  const { foodId, category } = foodChoice ?? identifiedEntry ?? subject;
   const location = locationChoice?.location ?? getDefaultLocation({ ...subject, foodId, category });
   return {
     barcode: subject.barcode,

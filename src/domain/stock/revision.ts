@@ -1,0 +1,96 @@
+import type { FoodId } from "@data/catalog/foods";
+import type { DateType, StorageLocation } from "@data/vocabulary";
+
+import type { StockDraft } from "./stockItem";
+import { suggestExpiry, type StockHistory } from "./suggestion";
+import { getFood } from "../catalog/food";
+import { addCalendarDays, type CalendarDate } from "../date/calendarDate";
+import { getDueDate } from "../expiry/expiryState";
+import { computeUseWithinDate, estimateShelfLife } from "../expiry/shelfLife";
+
+/** What the user has picked in the editor. An absent field keeps its saved or suggested value. */
+export type StockChoices = {
+  foodId?: FoodId | null;
+  location?: StorageLocation;
+  expiry?: Pick<StockDraft, "expiryDate" | "isDateEstimated">;
+  dateType?: DateType;
+  isOpened?: boolean;
+};
+
+export type RevisionContext = {
+  history: StockHistory;
+  /** `null` for a draft that is not in stock yet: choosing its location freezes or thaws nothing. */
+  addedDate: CalendarDate | null;
+  today: CalendarDate;
+};
+
+/** The later date that freezing `draft` today would give it, or `null` if there is none. */
+export function getFreezerDate(draft: StockDraft, today: CalendarDate): CalendarDate | null {
+  const dueDate = getDueDate(draft);
+  const isPastUseBy = draft.dateType === "use_by" && dueDate !== null && dueDate < today;
+  const { dayCount } = estimateShelfLife({ ...draft, location: "freezer" });
+  if (dayCount === null || isPastUseBy) return null;
+  const freezerDate = addCalendarDays(today, dayCount);
+  return draft.expiryDate === null || freezerDate > draft.expiryDate ? freezerDate : null;
+}
+
+function applyFood(draft: StockDraft, foodId: FoodId | null): StockDraft {
+  const keepsCategory = foodId === null || draft.category === "frozen";
+  const category = keepsCategory ? draft.category : getFood(foodId).category;
+  return { ...draft, foodId, category, isFoodUserSet: true };
+}
+
+function refreshEstimate(draft: StockDraft, context: RevisionContext): StockDraft {
+  if (!draft.isDateEstimated || draft.thawedDate !== null) return draft;
+  const startDate = draft.frozenDate ?? context.addedDate ?? context.today;
+  return { ...draft, ...suggestExpiry(draft, context.history, startDate) };
+}
+
+function freezeDraft(draft: StockDraft, { addedDate, today }: RevisionContext): StockDraft {
+  const freezerDate = draft.isDateEstimated ? getFreezerDate(draft, today) : null;
+  return {
+    ...draft,
+    ...(freezerDate && { expiryDate: freezerDate, dateType: "best_before" }),
+    location: "freezer",
+    frozenDate: addedDate === today ? null : today,
+    thawedDate: null,
+  };
+}
+
+function applyLocation(draft: StockDraft, location: StorageLocation, context: RevisionContext) {
+  const chosen = { ...draft, isLocationUserSet: true };
+  if (location === draft.location) return chosen;
+  const isInStock = context.addedDate !== null;
+  if (isInStock && location === "freezer") return freezeDraft(chosen, context);
+  if (isInStock && draft.location === "freezer") {
+    return { ...chosen, location, thawedDate: context.today };
+  }
+  return refreshEstimate({ ...chosen, location }, context);
+}
+
+/**
+ * Applies `choices` to `base`. Only an estimated date follows the food and the location; a date
+ * that the user set changes through `choices.expiry` alone.
+ */
+export function reviseDraft(
+  base: StockDraft,
+  { foodId, location, expiry, dateType, isOpened }: StockChoices,
+  context: RevisionContext,
+): StockDraft {
+  let draft = base;
+  if (foodId !== undefined) draft = refreshEstimate(applyFood(draft, foodId), context);
+  if (location !== undefined) draft = applyLocation(draft, location, context);
+  if (isOpened !== undefined) {
+    draft = { ...draft, openedDate: isOpened ? (base.openedDate ?? context.today) : null };
+  }
+  const changesUseWithin =
+    draft.foodId !== base.foodId ||
+    draft.location !== base.location ||
+    draft.openedDate !== base.openedDate;
+  return {
+    ...draft,
+    ...expiry,
+    dateType: dateType ?? draft.dateType,
+    useWithinDate: changesUseWithin ? computeUseWithinDate(draft) : base.useWithinDate,
+  };
+}
