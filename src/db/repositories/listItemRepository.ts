@@ -33,16 +33,6 @@ export function getListItemsByProduct(
   return selectRows(executor, listItemSchema, sql, [listId, productKey]);
 }
 
-export function getTickedListItems(executor: Executor, listId: string): Promise<ListItem[]> {
-  return selectRows(
-    executor,
-    listItemSchema,
-    `SELECT list_items.* FROM list_items JOIN list_item_ticks ON item_id = id
-     WHERE list_id = ? ORDER BY list_items.rowid`,
-    [listId],
-  );
-}
-
 export function findListItem(executor: Executor, itemId: string): Promise<ListItem | null> {
   return selectRow(executor, listItemSchema, "SELECT * FROM list_items WHERE id = ?", [itemId]);
 }

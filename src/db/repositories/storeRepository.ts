@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Store, StoreSummary } from "@domain/prices/store";
-import { normalizeText } from "@domain/text/normalize";
+import { sortByName } from "@domain/text/sortByName";
 
 import type { Executor } from "../Database";
 import { storeRowSchema } from "../schemas/shoppingRows";
@@ -13,15 +13,12 @@ const storeSchema = storeRowSchema.transform((row): Store => ({
   isFavourite: row.is_favourite,
 }));
 
-function compareStores(first: Store, second: Store): number {
-  if (first.isFavourite !== second.isFavourite) return first.isFavourite ? -1 : 1;
-  return normalizeText(first.name) < normalizeText(second.name) ? -1 : 1;
-}
-
 /** Favourites first, then by name. SQLite's collations do not ignore accents. */
 export async function getStores(executor: Executor): Promise<Store[]> {
   const stores = await selectRows(executor, storeSchema, "SELECT * FROM stores");
-  return stores.sort(compareStores);
+  return sortByName(stores).sort(
+    (first, second) => Number(second.isFavourite) - Number(first.isFavourite),
+  );
 }
 
 export async function getStoreSummaries(executor: Executor): Promise<StoreSummary[]> {

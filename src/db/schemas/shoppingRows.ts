@@ -3,6 +3,7 @@ import { z } from "zod";
 import { LIST_CATEGORIES, UNITS } from "@data/vocabulary";
 import { MAX_NAME_LENGTH } from "@domain/input/fieldSchemas";
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_UNITS } from "@domain/money/money";
+import { foodIdSchema } from "@domain/stock/stockItem";
 
 import { booleanColumnSchema } from "./columns";
 
@@ -33,7 +34,7 @@ export const listItemRowSchema = z.object({
   product_key: z.string(),
   barcode: barcodeSchema,
   name: nameSchema,
-  food_id: z.string().nullable(),
+  food_id: foodIdSchema,
   category: z.enum(LIST_CATEGORIES),
   quantity: quantitySchema,
   unit: z.enum(UNITS),

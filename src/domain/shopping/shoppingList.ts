@@ -1,3 +1,4 @@
+import type { FoodId } from "@data/catalog/foods";
 import type { ListCategory } from "@data/vocabulary";
 
 import type { Amount } from "../money/money";
@@ -18,7 +19,7 @@ export type ListItem = ProductReference &
   Amount & {
     id: string;
     listId: string;
-    foodId: string | null;
+    foodId: FoodId | null;
     category: ListCategory;
     /** The price that the user typed, per piece, kilogram or litre according to `unit`. */
     estUnitPriceCents: number | null;

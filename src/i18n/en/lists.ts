@@ -1,1 +1,1 @@
-export const lists = {} as const;
+export const lists = { defaultName: "Groceries" };

@@ -1,4 +1,4 @@
 import type { lists as source } from "../en/lists";
 import type { Translation } from "../Translation";
 
-export const lists: Translation<typeof source> = {};
+export const lists: Translation<typeof source> = { defaultName: "Compra" };

@@ -1,0 +1,36 @@
+import type { ItemPrice } from "./itemPrice";
+import type { ListItem, ShoppingList } from "./shoppingList";
+import { getFoodLineage } from "../catalog/food";
+import type { ProductSummary } from "../product/product";
+import { hasPlaceholderName } from "../stock/stockItem";
+import { normalizeText } from "../text/normalize";
+
+/** A list item as it is shown: with its price, and its product if it has a barcode. */
+export type ListEntry = ListItem & { price: ItemPrice | null; product: ProductSummary | null };
+
+export type ListContent = { list: ShoppingList; entries: ListEntry[] };
+
+/** An item scanned before its lookup finished has its barcode as name; this fills it in. */
+export function completeListItem(item: ListItem, product: ProductSummary | null): ListItem {
+  if (!product?.name || !hasPlaceholderName(item)) return item;
+  const category = item.category === "other" ? product.category : item.category;
+  return { ...item, name: product.name, foodId: product.foodId, category };
+}
+
+/**
+ * Returns the barcode-less item that `product` stands for: one with the same name, else one with
+ * its food, else one with a more generic food ("cheese" for a Comté). Earlier items win.
+ */
+export function findItemForProduct<Item extends Pick<ListItem, "barcode" | "name" | "foodId">>(
+  items: readonly Item[],
+  product: Pick<ProductSummary, "name" | "foodId">,
+): Item | undefined {
+  const candidates = items.filter((item) => item.barcode === null);
+  const productName = normalizeText(product.name ?? "");
+  const foodIds = product.foodId ? getFoodLineage(product.foodId) : [];
+  const matches = [
+    ...candidates.filter((item) => normalizeText(item.name) === productName),
+    ...foodIds.flatMap((foodId) => candidates.filter((item) => item.foodId === foodId)),
+  ];
+  return matches[0];
+}
