@@ -1,28 +1,31 @@
-import type { AllergenId, DateType, Language, ListCategory, StorageLocation } from "../vocabulary";
+import type { Substance } from "../safety/substances";
+import type { Language } from "../vocabulary";
 import type { IllustrationName } from "./illustrationNames";
+import type { Storage } from "./storage";
 
-export type FoodDietFlag = "meat" | "pork" | "gelatin" | "honey" | "alcohol" | "rennet";
+/** A state that changes how long a food keeps, or what a recipe can do with it. */
+export type FoodForm =
+  "frozen" | "canned" | "dried" | "smoked" | "prepared" | "imitation" | "flavoured" | "fresh";
 
-/** Days; `null` where the value does not apply. See `ShelfLife`. */
+/** See `ShelfLife`. */
 type ShelfLifeDays = readonly [sealed: number | null, opened: number | null, frozen: number | null];
 
 /**
- * One entry of an aisle file. `en`, `fr` and `es` are comma-separated: the display name, then its
- * synonyms. Plurals, accents and prepositions need no synonym.
+ * One entry of an aisle file; `Food` documents the shared fields. `en`, `fr` and `es` are
+ * comma-separated: the display name, then its synonyms. Plurals and accents need no synonym.
  */
-export type FoodDefinition = Record<Language, string> & {
-  category: ListCategory;
-  location: StorageLocation;
-  dateType: DateType;
-  days: ShelfLifeDays;
-  illustration: IllustrationName;
-  /** Space-separated Open Food Facts categories, without the `en:` prefix. */
-  tags?: string;
-  allergenIds?: readonly AllergenId[];
-  dietFlags?: readonly FoodDietFlag[];
-  isCompound?: true;
-  isStaple?: true;
-  genericId?: string;
-};
+export type FoodDefinition<Id extends string = string> = Storage &
+  Record<Language, string> & {
+    /** Space-separated Open Food Facts categories; `en:` is the default prefix. */
+    tags?: string;
+    /** Absent for goods that carry no date. */
+    days?: ShelfLifeDays;
+    illustration: IllustrationName;
+    contains?: readonly Substance[];
+    isCompound?: true;
+    isStaple?: true;
+    genericId?: Id;
+    variantIds?: Partial<Record<FoodForm, Id>>;
+  };
 
 export type Aisle = Record<string, FoodDefinition>;

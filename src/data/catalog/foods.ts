@@ -1,11 +1,11 @@
+import { isAllergen, type DietFlag } from "../safety/substances";
 import type { AllergenId, DateType, Language, ListCategory, StorageLocation } from "../vocabulary";
-import { DAIRY } from "./aisles/dairy";
-import type { FoodDefinition, FoodDietFlag } from "./foodDefinition";
+import { FOOD_DEFINITIONS } from "./definitions";
+import type { FoodDefinition, FoodForm } from "./foodDefinition";
 import type { IllustrationName } from "./illustrationNames";
+import { parseTags } from "./parseLists";
 
-const DEFINITIONS = { ...DAIRY };
-
-export type FoodId = keyof typeof DEFINITIONS;
+export type FoodId = keyof typeof FOOD_DEFINITIONS;
 
 export type ShelfLife = {
   /** From purchase, in the food's default location; `null` for goods that carry no date. */
@@ -28,25 +28,24 @@ export type Food = {
   illustration: IllustrationName;
   /** What the food usually contains. */
   allergenIds: readonly AllergenId[];
-  dietFlags: readonly FoodDietFlag[];
+  dietFlags: readonly DietFlag[];
   /** Made of several ingredients that vary by brand, so only its label is conclusive. */
   isCompound: boolean;
   /** Assumed to be in every kitchen: water, salt, pepper and cooking oil. */
   isStaple: boolean;
   /** The more generic food that this one can replace in a recipe: spaghetti is pasta. */
   genericId: FoodId | null;
+  /** The food that this one becomes in another form: dried grapes are raisins. */
+  variantIds: Partial<Record<FoodForm, FoodId>>;
 };
 
-function parseTags(tags: string | undefined): string[] {
-  return (tags?.split(" ") ?? []).map((tag) => (tag.includes(":") ? tag : `en:${tag}`));
-}
-
 function createFood(id: FoodId): Food {
-  const definition: FoodDefinition & { genericId?: FoodId } = DEFINITIONS[id];
+  const definition: FoodDefinition<FoodId> = FOOD_DEFINITIONS[id];
   const [en = "", ...enSynonyms] = definition.en.split(", ");
   const [fr = "", ...frSynonyms] = definition.fr.split(", ");
   const [es = "", ...esSynonyms] = definition.es.split(", ");
-  const [sealedDays, openedDays, frozenDays] = definition.days;
+  const [sealedDays, openedDays, frozenDays] = definition.days ?? [null, null, null];
+  const substances = definition.contains ?? [];
   return {
     id,
     names: { en, fr, es },
@@ -57,14 +56,15 @@ function createFood(id: FoodId): Food {
     shelfLife: { sealedDays, openedDays, frozenDays },
     dateType: definition.dateType,
     illustration: definition.illustration,
-    allergenIds: definition.allergenIds ?? [],
-    dietFlags: definition.dietFlags ?? [],
+    allergenIds: substances.filter(isAllergen),
+    dietFlags: substances.filter((substance): substance is DietFlag => !isAllergen(substance)),
     isCompound: definition.isCompound ?? false,
     isStaple: definition.isStaple ?? false,
     genericId: definition.genericId ?? null,
+    variantIds: definition.variantIds ?? {},
   };
 }
 
-export const FOOD_IDS = Object.keys(DEFINITIONS) as FoodId[];
+export const FOOD_IDS = Object.keys(FOOD_DEFINITIONS) as FoodId[];
 
 export const FOODS: readonly Food[] = FOOD_IDS.map(createFood);

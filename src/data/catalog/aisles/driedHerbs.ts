@@ -1,0 +1,62 @@
+import type { Aisle } from "../foodDefinition";
+import { GROCERY } from "../storage";
+
+export const DRIED_HERBS = {
+  oregano: {
+    ...GROCERY,
+    en: "Oregano",
+    fr: "Origan",
+    es: "Orégano",
+    tags: "oregano",
+    days: [730, 365, null],
+    illustration: "herb",
+  },
+  herbes_de_provence: {
+    ...GROCERY,
+    en: "Herbes de Provence, mixed herbs, Italian seasoning",
+    fr: "Herbes de Provence",
+    es: "Hierbas provenzales",
+    tags: "herbes-de-provence",
+    days: [730, 365, null],
+    illustration: "herb",
+  },
+  bay_leaf: {
+    ...GROCERY,
+    en: "Bay leaves, bay leaf",
+    fr: "Laurier, bouquet garni",
+    es: "Laurel",
+    tags: "bay-laurel",
+    days: [730, 365, null],
+    illustration: "leaf-fluttering-in-wind",
+  },
+  dried_thyme: {
+    ...GROCERY,
+    en: "Dried thyme",
+    fr: "Thym séché",
+    es: "Tomillo seco",
+    tags: "dried-thyme",
+    days: [730, 365, null],
+    illustration: "herb",
+    genericId: "thyme",
+  },
+  dried_rosemary: {
+    ...GROCERY,
+    en: "Dried rosemary",
+    fr: "Romarin séché",
+    es: "Romero seco",
+    tags: "dried-rosemary",
+    days: [730, 365, null],
+    illustration: "herb",
+    genericId: "rosemary",
+  },
+  dried_herbs: {
+    ...GROCERY,
+    en: "Dried herbs",
+    fr: "Herbes séchées",
+    es: "Hierbas secas",
+    tags: "dried-aromatic-plants",
+    days: [730, 365, null],
+    illustration: "herb",
+    isCompound: true,
+  },
+} as const satisfies Aisle;

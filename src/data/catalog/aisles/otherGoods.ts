@@ -1,0 +1,66 @@
+import type { Aisle } from "../foodDefinition";
+import { OTHER } from "../storage";
+
+export const OTHER_GOODS = {
+  cat_food: {
+    ...OTHER,
+    en: "Cat food, cat treats",
+    fr: "Nourriture pour chat, pâtée pour chat",
+    es: "Comida para gatos",
+    tags: "cat-food wet-cat-food",
+    days: [365, 2, null],
+    illustration: "cat-face",
+  },
+  dry_cat_food: {
+    ...OTHER,
+    en: "Dry cat food, cat biscuits",
+    fr: "Croquettes pour chat",
+    es: "Pienso para gatos",
+    tags: "dry-cat-food",
+    days: [365, 45, null],
+    illustration: "cat-face",
+  },
+  dog_food: {
+    ...OTHER,
+    en: "Dog food, dog treats",
+    fr: "Nourriture pour chien, pâtée pour chien",
+    es: "Comida para perros",
+    tags: "dog-food wet-dog-food",
+    days: [365, 2, null],
+    illustration: "dog-face",
+  },
+  dry_dog_food: {
+    ...OTHER,
+    en: "Dry dog food, dog biscuits, kibble",
+    fr: "Croquettes pour chien",
+    es: "Pienso para perros",
+    tags: "dry-dog-food",
+    days: [365, 45, null],
+    illustration: "dog-face",
+  },
+  cat_litter: {
+    ...OTHER,
+    en: "Cat litter",
+    fr: "Litière",
+    es: "Arena para gatos",
+    tags: "cat-litter",
+    illustration: "paw-prints",
+  },
+  supplements: {
+    ...OTHER,
+    en: "Vitamins, supplements, protein powder",
+    fr: "Vitamines, compléments alimentaires",
+    es: "Vitaminas, suplementos",
+    tags: "vitamins protein-powders",
+    days: [365, 180, null],
+    illustration: "pill",
+    isCompound: true,
+  },
+  flowers: {
+    ...OTHER,
+    en: "Flowers",
+    fr: "Fleurs",
+    es: "Flores",
+    illustration: "bouquet",
+  },
+} as const satisfies Aisle;
