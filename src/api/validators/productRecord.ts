@@ -4,9 +4,12 @@ import { z } from "zod";
 import { LANGUAGES, type Language } from "@data/vocabulary";
 import {
   ECO_GRADES,
+  NOVA_GROUPS,
   NUTRI_GRADES,
+  NUTRIENT_LEVELS,
   PRODUCT_TYPES,
   type ProductFacts,
+  type ProductType,
 } from "@domain/product/productFacts";
 
 // Any field may be absent, blank or of another type, so an unreadable value counts as absent.
@@ -21,10 +24,10 @@ const tagsSchema = z
   .catch([]);
 
 const ecoGradeSchema = z.enum(ECO_GRADES).nullable().catch(null);
-const nutrientLevelSchema = z.enum(["low", "moderate", "high"]).optional().catch(undefined);
+const nutrientLevelSchema = z.enum(NUTRIENT_LEVELS).optional().catch(undefined);
 
 const wireSchema = z.object({
-  product_type: z.enum(PRODUCT_TYPES).catch("food"),
+  product_type: z.enum(PRODUCT_TYPES).nullable().catch(null),
   lang: textSchema,
   product_name: textSchema,
   product_name_en: textSchema,
@@ -40,11 +43,7 @@ const wireSchema = z.object({
   nutriscore_grade: z.enum(NUTRI_GRADES).nullable().catch(null),
   ecoscore_grade: ecoGradeSchema,
   environmental_score_grade: ecoGradeSchema,
-  nova_group: z.coerce
-    .number()
-    .pipe(z.literal([1, 2, 3, 4]))
-    .nullable()
-    .catch(null),
+  nova_group: z.coerce.number().pipe(z.literal(NOVA_GROUPS)).nullable().catch(null),
   nutrient_levels: z
     .object({
       fat: nutrientLevelSchema,
@@ -81,9 +80,16 @@ function collectLocalizedTexts(
   );
 }
 
+/** Older records have no `product_type`, but their photos are on their own database's host. */
+function inferProductType(imageUrl: string | null): ProductType {
+  if (imageUrl?.includes(".openbeautyfacts.org/")) return "beauty";
+  if (imageUrl?.includes(".openpetfoodfacts.org/")) return "petfood";
+  return imageUrl?.includes(".openproductsfacts.org/") ? "product" : "food";
+}
+
 /** Validates the `product` object of an Open Food Facts v2 response. */
 export const productRecordSchema = wireSchema.transform((record): ProductFacts => ({
-  productType: record.product_type,
+  productType: record.product_type ?? inferProductType(record.image_url),
   languageCode: record.lang,
   name: record.product_name,
   localizedNames: collectLocalizedTexts(record, "product_name"),

@@ -81,12 +81,15 @@ export function listUnanalyzedBarcodes(executor: Executor): Promise<string[]> {
   );
 }
 
-/** Does nothing if `barcode` already has a row. */
-export async function insertPendingProduct(executor: Executor, barcode: string): Promise<void> {
+/** A barcode seen for the first time gets a row whose lookup is pending. */
+export async function getOrCreateProduct(executor: Executor, barcode: string): Promise<Product> {
+  const product = await findProduct(executor, barcode);
+  if (product) return product;
   await executor.run(
     "INSERT INTO products (barcode, lookup_status) VALUES (?, 'pending') ON CONFLICT DO NOTHING",
     [barcode],
   );
+  return getOrCreateProduct(executor, barcode);
 }
 
 export function saveProductFacts(

@@ -1,5 +1,5 @@
 import type { Executor } from "@db/Database";
-import { insertPendingProduct, mergeProductCorrection } from "@db/repositories/productRepository";
+import { getOrCreateProduct, mergeProductCorrection } from "@db/repositories/productRepository";
 import type { ProductCorrection } from "@domain/product/product";
 
 import { completeProductStock } from "./completeProductStock";
@@ -13,7 +13,7 @@ export async function correctProduct(
   barcode: string,
   correction: ProductCorrection,
 ): Promise<void> {
-  await insertPendingProduct(transaction, barcode);
+  await getOrCreateProduct(transaction, barcode);
   await mergeProductCorrection(transaction, barcode, correction);
   await completeProductStock(transaction, barcode);
 }

@@ -1,4 +1,4 @@
-import { findProduct, insertPendingProduct } from "@db/repositories/productRepository";
+import { getOrCreateProduct } from "@db/repositories/productRepository";
 import { isLookupDue } from "@domain/product/product";
 
 import { analyzeAndSaveProduct } from "./analyzeStoredProducts";
@@ -12,15 +12,14 @@ import type { Session } from "../session";
  */
 export async function requestProductLookup(session: Session, barcode: string): Promise<void> {
   const { database, services } = session;
-  const product = await findProduct(database, barcode);
-  if (!product) await insertPendingProduct(database, barcode);
-  if (product?.facts && product.analysis === "pending") {
+  const product = await getOrCreateProduct(database, barcode);
+  if (product.facts && product.analysis === "pending") {
     await analyzeAndSaveProduct(database, barcode, product.facts);
   }
 
-  if (isLookupDue(product?.fetchedAt ?? null, services.clock.getNow())) {
+  if (isLookupDue(product.fetchedAt, services.clock.getNow())) {
     void getLookupQueue(session).enqueue(barcode);
-  } else if (product?.facts) {
+  } else if (product.facts) {
     // The illustration stands in for a missing photo, and the next request tries again.
     downloadProductPhoto(session, barcode, product.facts).catch(() => undefined);
   }
