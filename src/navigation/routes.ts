@@ -22,8 +22,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: NavigatorScreenParams<SettingsParamList> | undefined;
   Scanner: undefined;
-  /** `barcode` is in normalized form. `scannedCode` is the digits as scanned, if they differ. */
-  Product: { barcode: string; scannedCode?: string };
+  /** `barcode` is in normalized form. */
+  Product: { barcode: string };
   /** The items of a reminder, or without `itemIds` every item to use first. */
   UseFirst: { itemIds?: string[] } | undefined;
   OverdueReview: undefined;

@@ -1,4 +1,91 @@
 import type { common as source } from "../en/common";
 import type { Translation } from "../Translation";
 
-export const common: Translation<typeof source> = {};
+export const common: Translation<typeof source> = {
+  actions: {
+    add: "Añadir",
+    back: "Atrás",
+    cancel: "Cancelar",
+    clearSearch: "Borrar la búsqueda",
+    close: "Cerrar",
+    continue: "Continuar",
+    delete: "Eliminar",
+    done: "Listo",
+    edit: "Editar",
+    more: "Más opciones",
+    openSystemSettings: "Abrir los ajustes",
+    retry: "Reintentar",
+    save: "Guardar",
+    scan: "Escanear un producto",
+    search: "Buscar",
+    seeAll: "Ver todo",
+    undo: "Deshacer",
+    decrease: "Reducir: {{label}}",
+    increase: "Aumentar: {{label}}",
+  },
+  tabs: {
+    Home: "Inicio",
+    Stock: "En casa",
+    Recipes: "Recetas",
+    Lists: "Listas",
+    Recalls: "Alertas",
+  },
+  tabWithMatches_one: "{{label}}, {{count}} coincidencia",
+  tabWithMatches_other: "{{label}}, {{count}} coincidencias",
+  fields: {
+    name: "Nombre",
+    brand: "Marca",
+    category: "Categoría",
+    quantity: "Cantidad",
+    unit: "Unidad",
+    date: "Fecha",
+    chooseDate: "Elegir una fecha",
+  },
+  units: {
+    pcs: "uds.",
+    g: "g",
+    kg: "kg",
+    ml: "ml",
+    l: "L",
+  },
+  locations: {
+    fridge: "Nevera",
+    freezer: "Congelador",
+    pantry: "Despensa",
+  },
+  categories: {
+    produce: "Frutas y verduras",
+    meat: "Carne y pescado",
+    dairy: "Lácteos y huevos",
+    bakery: "Panadería",
+    frozen: "Congelados",
+    grocery: "Alimentación",
+    drinks: "Bebidas",
+    hygiene: "Higiene y belleza",
+    household: "Hogar",
+    other: "Otros",
+  },
+  days: {
+    today: "Hoy",
+    tomorrow: "Mañana",
+    yesterday: "Ayer",
+    future: "En {{count}} días",
+    past: "Hace {{count}} días",
+  },
+  listEnd: "{{items}} y {{lastItem}}",
+  loading: "Cargando",
+  offline: "Sin conexión",
+  unsavedChanges: {
+    title: "¿Descartar los cambios?",
+    discard: "Descartar",
+    keepEditing: "Seguir editando",
+  },
+  errors: {
+    readTitle: "No se ha podido cargar",
+    read: "El teléfono no ha podido leer tus datos. No se ha perdido nada.",
+    write:
+      "No se ha guardado: el teléfono no ha podido escribir en su memoria. Inténtalo de nuevo.",
+    diskFull:
+      "No se ha guardado: la memoria del teléfono está llena. Libera espacio e inténtalo de nuevo.",
+  },
+};

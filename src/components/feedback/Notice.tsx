@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { TONES, type Tone } from "@constants/theme";
+
+import { Card } from "../layout/Card";
+import { Column, Row } from "../layout/Flex";
+import { Icon, type IconName } from "../media/Icon";
+import { Text } from "../typography/Text";
+
+type NoticeProps = {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string | null;
+  /** Further lines or buttons. A notice with `onPress` must hold no other control. */
+  children?: ReactNode;
+  onPress?: () => void;
+};
+
+/** A tinted card that states a status, as in "A product you have is recalled". */
+export function Notice({ tone, icon, title, message, children, onPress }: NoticeProps) {
+  const { foreground, background } = TONES[tone];
+  const isSolid = tone === "dangerSolid" || tone === "primarySolid";
+
+  return (
+    <Card background={background} gap="md" onPress={onPress}>
+      <Row gap="md">
+        <Icon name={icon} size={26} color={foreground} />
+        <Column isFlexible>
+          <Text variant="bodyStrong" color={tone === "neutral" ? "text" : foreground}>
+            {title}
+          </Text>
+          {message ? (
+            <Text variant="secondary" color={isSolid ? foreground : "text"}>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {onPress ? <Icon name="chevron-right" color={foreground} /> : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@constants/theme";
+import { useTheme } from "@contexts/ThemeContext";
+
+export function ActionBar({ children, bottomInset }: { children: ReactNode; bottomInset: number }) {
+  const { colors } = useTheme();
+  const barStyle = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    paddingBottom: bottomInset + SPACING.md,
+  };
+  return <View style={[styles.bar, barStyle]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
+});

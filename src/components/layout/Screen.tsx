@@ -1,0 +1,39 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useTheme } from "@contexts/ThemeContext";
+
+import { ActionBar } from "./ActionBar";
+import { Column } from "./Flex";
+
+type ScreenProps = {
+  header?: ReactNode;
+  children: ReactNode;
+  /** The main actions, on a bar that stays above the home indicator and the keyboard. */
+  footer?: ReactNode;
+};
+
+/** The page of every screen: background, safe areas and keyboard avoidance. */
+export function Screen({ header, children, footer }: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already pads for.
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}
+    >
+      {header}
+      <Column isFlexible style={{ marginBottom: footer ? 0 : bottomInset }}>
+        {children}
+      </Column>
+      {footer ? <ActionBar bottomInset={bottomInset}>{footer}</ActionBar> : null}
+    </KeyboardAvoidingView>
+  );
+}

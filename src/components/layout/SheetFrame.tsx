@@ -1,0 +1,87 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADII, SPACING } from "@constants/theme";
+import { useTheme } from "@contexts/ThemeContext";
+import { useHardwareBack } from "@hooks/useHardwareBack";
+
+const HANDLE_HEIGHT = 24;
+const FADE_DURATION_MS = 160;
+
+export function SheetHandle() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
+type SheetFrameProps = {
+  label: string;
+  children: ReactNode;
+  canDragToClose: boolean;
+  /** Called for a drag down, a tap on the backdrop, Android's back button and VoiceOver's escape. */
+  onRequestClose: () => void;
+};
+
+/** The backdrop and the sliding surface, which fits its content and stays above the keyboard. */
+export function SheetFrame({ label, children, canDragToClose, onRequestClose }: SheetFrameProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useHardwareBack(onRequestClose);
+
+  const contentStyle = {
+    maxHeight: height - insets.top - HANDLE_HEIGHT - SPACING.sm,
+    paddingBottom: Math.max(keyboardHeight, insets.bottom) + SPACING.md,
+  };
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onRequestClose}
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onRequestClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <BottomSheet
+        // The defaults merge the content into one element with an English label.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        enablePanDownToClose={canDragToClose}
+        onClose={onRequestClose}
+        style={[styles.surface, { backgroundColor: colors.background }]}
+      >
+        <BottomSheetView>
+          <View style={contentStyle}>{children}</View>
+        </BottomSheetView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  grip: { width: 40, height: 4, borderRadius: RADII.round, opacity: 0.45 },
+});

@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+
+import { SPACING } from "@constants/theme";
+
+import { FLOATING_ACTION_CLEARANCE } from "../buttons/FloatingAction";
+
+type VirtualListProps<Item> = FlashListProps<Item> & { hasFloatingAction?: boolean };
+
+/** A recycling list with the page margins. */
+export function VirtualList<Item>({ hasFloatingAction, ...props }: VirtualListProps<Item>) {
+  const paddingBottom = hasFloatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl;
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // Anchoring would leave a row that is sorted to the top above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+      {...props}
+    />
+  );
+}

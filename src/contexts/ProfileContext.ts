@@ -1,0 +1,5 @@
+import type { Profile } from "@domain/profile/profile";
+
+import { createRequiredContext } from "./createRequiredContext";
+
+export const [ProfileContext, useProfile] = createRequiredContext<Profile>("ProfileContext");

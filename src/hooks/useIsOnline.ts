@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from "react";
+
+import { useServices } from "@contexts/ServicesContext";
+
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  return useSyncExternalStore(
+    (listener) => network.subscribe(listener),
+    () => network.isOnline(),
+  );
+}

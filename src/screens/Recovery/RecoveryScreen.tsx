@@ -1,0 +1,46 @@
+import lockedWithKey from "@iconify-icons/fluent-emoji-flat/locked-with-key";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@components/buttons/Button";
+import { ConfirmSheet } from "@components/feedback/ConfirmSheet";
+import { EmptyState } from "@components/feedback/EmptyState";
+import { Screen } from "@components/layout/Screen";
+import { ScrollContent } from "@components/layout/ScrollContent";
+import { useEraseAndRestart } from "@contexts/EraseContext";
+
+/** Shown when the database file exists and no stored key opens it. */
+export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const eraseAndRestart = useEraseAndRestart();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <EmptyState
+          illustration={lockedWithKey}
+          tone="warning"
+          title={t("startup.recovery.title")}
+          message={t("startup.recovery.message")}
+        >
+          <Button
+            variant="secondary"
+            label={t("startup.recovery.reset")}
+            onPress={() => setIsConfirmingReset(true)}
+          />
+          <Button variant="plain" label={t("common.actions.retry")} onPress={onRetry} />
+        </EmptyState>
+      </ScrollContent>
+      {isConfirmingReset ? (
+        <ConfirmSheet
+          title={t("startup.recovery.confirmTitle")}
+          message={t("startup.recovery.confirmMessage")}
+          confirmLabel={t("startup.recovery.confirm")}
+          onConfirm={() => eraseAndRestart()}
+          onClose={() => setIsConfirmingReset(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

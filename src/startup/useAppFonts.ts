@@ -1,0 +1,18 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium";
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import { useFonts } from "expo-font";
+
+/** `true` once text can render. After a load failure it renders in the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    ...MaterialCommunityIcons.font,
+    Figtree_400Regular,
+    Figtree_500Medium,
+    Figtree_600SemiBold,
+    Figtree_700Bold,
+  });
+  return isLoaded || error !== null;
+}
