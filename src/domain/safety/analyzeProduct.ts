@@ -1,28 +1,109 @@
-import { ALLERGENS_BY_TAG } from "@data/safety/providerTags";
+import type { DietaryLabel } from "@data/safety/substances";
+import { LANGUAGES, type Language } from "@data/vocabulary";
 
-import type { EvidenceKind, Finding, ProductAnalysis } from "./productAnalysis";
+import { mergeFindings, toFindings } from "./findings";
+import type { DataGap, Finding, ProductAnalysis } from "./productAnalysis";
+import {
+  findDeclaredSubstances,
+  findLabels,
+  findParsedSubstances,
+  findUndecidedDiets,
+  hasProviderAnalysis,
+} from "./providerFindings";
+import { findMentions, type Mention } from "./text/findMentions";
+import { parseText } from "./text/parseText";
+import { isNutritionTable, isReadable } from "./text/readability";
 import type { ProductFacts } from "../product/productFacts";
 
 /** Increment when a rule or a term changes, so that stored analyses are recomputed. */
 export const ANALYZER_VERSION = 1;
 
-function findInTags(tags: string[], evidence: EvidenceKind): Finding[] {
-  return tags.flatMap((tag) => {
-    const substance = ALLERGENS_BY_TAG.get(tag);
-    return substance ? [{ substance, evidence, words: [] }] : [];
-  });
+export const MAX_INGREDIENTS_LENGTH = 20_000;
+
+type TextAnalysis = { findings: Finding[]; isReadable: boolean; isNutritionTable: boolean };
+
+/** The bread of a product labelled gluten-free is not ordinary bread. */
+function isExcludedByLabel({ substance, isPreparation }: Mention, labels: DietaryLabel[]): boolean {
+  if (!isPreparation) return false;
+  if (substance === "gluten") return labels.includes("gluten_free");
+  const isMeat = substance === "pork" || substance === "unspecified_meat";
+  if (isMeat && labels.includes("vegetarian")) return true;
+  return (isMeat || substance === "milk" || substance === "eggs") && labels.includes("vegan");
 }
 
-export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
-  const traceTags = facts.traceTags.filter((tag) => !facts.allergenTags.includes(tag));
+function analyzeText(text: string, labels: DietaryLabel[]): TextAnalysis {
+  const parsedText = parseText(text);
+  const mentions = findMentions(parsedText).filter((item) => !isExcludedByLabel(item, labels));
   return {
-    findings: [...findInTags(facts.allergenTags, "ingredient"), ...findInTags(traceTags, "trace")],
-    labels: [],
-    dataGap: facts.ingredientTags.length > 0 ? null : "no_ingredients",
+    findings: mergeFindings(toFindings(text, mentions)),
+    isReadable: isReadable(parsedText),
+    isNutritionTable: isNutritionTable(parsedText),
+  };
+}
+
+function findInNames(names: (string | null)[], labels: DietaryLabel[]): Finding[] {
+  return names
+    .flatMap((name) => analyzeText(name?.slice(0, MAX_INGREDIENTS_LENGTH) ?? "", labels).findings)
+    .map((finding) => ({ ...finding, evidence: "name" }));
+}
+
+function findDataGap(facts: ProductFacts, texts: TextAnalysis[]): DataGap | null {
+  if (texts.some((text) => text.isReadable)) return null;
+  if (texts.some((text) => text.isNutritionTable)) return "unreadable";
+  if (hasProviderAnalysis(facts)) return null;
+  if (texts.length === 0) return "no_ingredients";
+  const languageCode = facts.ingredientsLanguageCode;
+  const isSupported = languageCode === null || LANGUAGES.some((code) => code === languageCode);
+  return isSupported ? "unreadable" : "unsupported_language";
+}
+
+/** Lets the banner quote the translation that is on screen. */
+function addLocalizedWords(
+  finding: Finding,
+  getFindings: (language: Language) => Finding[] | undefined,
+): Finding {
+  const entries = LANGUAGES.flatMap((language) => {
+    const words = getFindings(language)?.find(
+      ({ substance, evidence }) => substance === finding.substance && evidence === finding.evidence,
+    )?.words;
+    return words && words.join() !== finding.words.join() ? [[language, words]] : [];
+  });
+  return entries.length > 0 ? { ...finding, localizedWords: Object.fromEntries(entries) } : finding;
+}
+
+/** Joins the provider's tags with every ingredient text of the product. */
+export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
+  const labels = findLabels(facts);
+  const sourceTexts = [
+    ...new Set([facts.ingredientsText, ...Object.values(facts.localizedIngredientsTexts)]),
+  ].filter((text) => text !== null);
+  const analysesByText = new Map(
+    sourceTexts
+      .filter((text) => text.length <= MAX_INGREDIENTS_LENGTH)
+      .map((text) => [text, analyzeText(text, labels)]),
+  );
+  const texts = [...analysesByText.values()];
+  const dataGap = texts.length < sourceTexts.length ? "too_long" : findDataGap(facts, texts);
+
+  const hasReadText = texts.some((text) => text.isReadable);
+  const names = [facts.name, ...Object.values(facts.localizedNames), facts.genericName];
+  const findings = mergeFindings([
+    ...texts.flatMap((text) => text.findings),
+    ...findDeclaredSubstances(facts),
+    ...(hasReadText ? [] : findParsedSubstances(facts)),
+    ...(hasReadText || dataGap ? [] : findUndecidedDiets(facts)),
+    ...(hasReadText && !dataGap ? [] : findInNames(names, labels)),
+  ]);
+  const getLocalizedFindings = (language: Language) =>
+    analysesByText.get(facts.localizedIngredientsTexts[language] ?? "")?.findings;
+  return {
+    findings: findings.map((finding) => addLocalizedWords(finding, getLocalizedFindings)),
+    labels,
+    dataGap,
   };
 }
 
 /** Analyses an item known only by `name`: a manual product, or an item without a barcode. */
-export function analyzeName(_name: string): ProductAnalysis {
-  return { findings: [], labels: [], dataGap: "no_ingredients" };
+export function analyzeName(name: string): ProductAnalysis {
+  return { findings: findInNames([name], []), labels: [], dataGap: "no_ingredients" };
 }

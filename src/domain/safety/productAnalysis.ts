@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { DIETARY_LABELS, SUBSTANCES } from "@data/safety/substances";
+import { LANGUAGES } from "@data/vocabulary";
 
 /** How a substance is known to be in a product, from the strongest evidence to the weakest. */
 export const EVIDENCE_KINDS = [
@@ -20,6 +21,8 @@ const findingSchema = z.object({
   evidence: z.enum(EVIDENCE_KINDS),
   /** The first few words that name the substance, as printed. Empty if only a tag names it. */
   words: z.array(z.string()),
+  /** The words of each translation of the ingredients, where they differ from `words`. */
+  localizedWords: z.partialRecord(z.enum(LANGUAGES), z.array(z.string())).optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 

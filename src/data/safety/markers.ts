@@ -1,0 +1,92 @@
+import type { PhraseLists } from "./TermSet";
+
+/** Phrases that change the meaning of the terms beside them. Where two nest, the longer decides. */
+export const MARKERS = {
+  /** Opens a "may contain" clause. */
+  traceStart: {
+    en: `may|might|can|could contain|contains|include|contian, may|might|can also contain, maycontain,
+      may have, trace, contain|contains trace, possible, cross contact|contamination, contact with,
+      facility|factory|plant|bakery|kitchen|site|environment|line|premises that|which|where,
+      facility|factory|equipment|line|environment handling|processing|using|with, equipment that|as,
+      shared|same equipment|line|facility, also process|processes|handle|use,
+      not suitable for, unsuitable for, cannot guarantee`,
+    fr: `peut|peux|peu|peuvent|pourrait|pouvant contenir|contient|conterir|renfermer, peutcontenir,
+      peut|peuvent également|aussi|éventuellement contenir, susceptible de contenir, contient des trace,
+      présence possible|éventuelle|fortuite|accidentelle, éventuelle, atelier, contact avec,
+      usine|établissement|ligne|site|lieu|installation|environnement qui|où|utilisant|traitant|manipulant,
+      ne convient pas aux`,
+    es: `puede|pueden|pued|podría contener|tener|conterer, puedecontener, puede también contener, traza,
+      contiene traza, posible presencia, contacto con, no apto para,
+      fábrica|planta|línea|instalación|instalaciones|equipo|obrador|establecimiento que|donde,
+      fábrica|planta|línea|instalación|instalaciones|equipo en la|el que`,
+    other: `kann, spuren, può contenere, tracce, pode conter, vestígio, pot contenir, kan sporen,
+      sporen, kan bevatten|innehålla|inneholde|indeholde, spår av, spor av|af, może zawierać,
+      může|môže obsahovat, stopy, może, poate conține, može sadržavati, saattaa sisältää, nyomokban,
+      может содержать, може да съдържа, อาจมี, עלול להכיל`,
+  },
+  /** Ends a "may contain" clause: what follows is an ingredient. */
+  ingredientsStart: {
+    en: "contains, ingredient",
+    fr: "contient, composition",
+    es: "contiene, ingrediente",
+    other: "zutaten, enthält, ingredienti, ingrediënten, składniki",
+  },
+  /** Negates the next term. */
+  negationBefore: {
+    en: "no, non, without",
+    fr: "sans, ni, pas de|d, aucun, aucune",
+    es: "sin",
+    other: "ohne, senza, sem, sense, zonder, bez, utan, uten, uden, fără, без",
+  },
+  /** Negates the next terms, joined by "and" too, and by commas if it starts the sentence. */
+  listNegation: {
+    en: `free from|of, contains no, does|do not contain, doesn t contain, made without,
+      this product contains no, this product does not contain, this product is free from|of`,
+    fr: `ne contient pas|ni|aucun, exempt|exempte de|d, absence de|d, garanti sans,
+      ce produit ne contient pas|ni|aucun`,
+    es: "no contiene, libre|exento|exenta de, ausencia de, este producto no contiene",
+    other: "frei von, não contém, non contiene",
+  },
+  /** Negates the previous term. */
+  negationAfter: { en: "free", other: "frei, vrij, fri" },
+  /** The next meat or drink is only a flavour. */
+  flavourBefore: {
+    fr: "arôme, arôme naturel|artificiel, goût, saveur, aromatisé, aromatisée",
+    es: "aroma, aroma natural|artificial, sabor, saborizante",
+  },
+  /** The previous meat or drink is only a flavour. */
+  flavourAfter: {
+    en: "flavour, flavor, flavouring, flavoring, flavoured, flavored, style, type, aroma",
+  },
+  /** The next animal product is a plant imitation. */
+  imitationBefore: { en: "vegan, plant based, meatless, mock", fr: "simili, faux" },
+  /** The previous animal product is a plant imitation. */
+  imitationAfter: {
+    en: "alternative, substitute",
+    fr: "végétal, végétale, végétaux, végane, végétalien, végétalienne",
+    es: "vegetales, vegano, vegana",
+  },
+  /** Holds a marker without being one. */
+  lookAlike: {
+    en: `free range|run|flow|flowing|fatty|amino|roaming, trace mineral|element|metal,
+      non vegan, not vegan`,
+    fr: "faux filet, élément trace",
+    es: "elemento traza",
+  },
+} satisfies Record<string, PhraseLists>;
+
+export type MarkerKind = keyof typeof MARKERS;
+
+/** Words that may stand between a marker and its term. */
+export const LINKING_WORDS = `a, à, added, ajouté, al, any, au, d, de, del, des, du, el, l, la, le, of,
+  the, trace, traza`;
+
+/** Conjunctions that carry any negation on to the next term. */
+export const ALTERNATIVE_CONJUNCTIONS = "or, nor, ou, ni, o, u, oder";
+
+/** Conjunctions that carry only a `listNegation` on: "gluten-free oats and milk" holds milk. */
+export const ADDITIVE_CONJUNCTIONS = "and, et, y, e, und";
+
+/** Common ingredient words that also occur in a "may contain" list, and so do not end it. */
+export const TRACE_CLAUSE_WORDS = `cereal, coconut, dioxide, fruit, grain, protein, seed, céréale, coco,
+  graine, sec, grano, semilla`;

@@ -1,0 +1,109 @@
+import { isAllergen, type Substance } from "@data/safety/substances";
+
+import type { TermMatch } from "./findTerms";
+import type { ParsedText } from "./parseText";
+import { findQualifiers, type Qualifier } from "./qualifiers";
+import { isWord, type Token } from "./tokenize";
+import { findTraceClauses } from "./traceClauses";
+import type { EvidenceKind } from "../productAnalysis";
+
+/** One place where a text names a substance. Offsets are in characters; `endOffset` is exclusive. */
+export type Mention = {
+  substance: Substance;
+  evidence: EvidenceKind;
+  /** The term is a preparation such as "bread", whose recipe a free-from label can change. */
+  isPreparation: boolean;
+  startOffset: number;
+  endOffset: number;
+};
+
+const IMITATED_SUBSTANCES: Substance[] = [
+  "milk",
+  "eggs",
+  "fish",
+  "pork",
+  "meat",
+  "unspecified_meat",
+  "gelatin",
+  "honey",
+];
+const SPECIES_SUBSTANCES: Substance[] = ["pork", "meat", "fish", "crustaceans", "molluscs"];
+
+/** How far, in tokens, a term looks for the words that modify it. */
+const CONTEXT_LENGTH = 8;
+
+/** Tells whether a list in brackets follows, as in "biscuit 20% (rice flour, sugar)". */
+function hasOwnIngredients(tokens: Token[], { end }: TermMatch): boolean {
+  const kinds = tokens.slice(end, end + 2 * CONTEXT_LENGTH).map(({ kind }) => kind);
+  return /^(word|number|%|\((number|%)+\))*[(:](word|number|%|\()+,/.test(kinds.join(""));
+}
+
+function isWholeIngredient(tokens: Token[], { start, end }: TermMatch): boolean {
+  const isQualifiedInBrackets = tokens[end]?.kind === "(" && isWord(tokens[end + 1]);
+  const isQuantity = tokens[start]?.kind === "number" && tokens[start - 1]?.kind !== "(";
+  return (
+    !isWord(tokens[start - 1]) && !isWord(tokens[end]) && !isQualifiedInBrackets && !isQuantity
+  );
+}
+
+/** Returns the other terms near `terms[termIndex]` with no punctuation in between. */
+function findNeighbours({ tokens, terms }: ParsedText, term: TermMatch, termIndex: number) {
+  return terms
+    .slice(Math.max(0, termIndex - CONTEXT_LENGTH), termIndex + CONTEXT_LENGTH)
+    .filter((other) => {
+      const start = Math.min(term.start, other.start);
+      const end = Math.max(term.end, other.end);
+      return (
+        other !== term && end - start <= CONTEXT_LENGTH && tokens.slice(start, end).every(isWord)
+      );
+    });
+}
+
+function isPreparation({ kind }: TermMatch): boolean {
+  return kind === "prepared" || kind === "standalone";
+}
+
+function isRuledOut(
+  text: ParsedText,
+  term: TermMatch,
+  termIndex: number,
+  qualifiers: Map<number, Qualifier>,
+): boolean {
+  const qualifier = qualifiers.get(term.start);
+  if (term.kind === "lookAlikes" || qualifier === "negated") return true;
+  if (qualifier === "imitation" && IMITATED_SUBSTANCES.includes(term.substance)) return true;
+  if (term.kind === "standalone" && !isWholeIngredient(text.tokens, term)) return true;
+  if (term.kind === "prepared" && hasOwnIngredients(text.tokens, term)) return true;
+  if (!isPreparation(term) && term.substance !== "unspecified_meat") return false;
+
+  return findNeighbours(text, term, termIndex).some((other) => {
+    const isNegated = qualifiers.get(other.start) === "negated";
+    // "Gluten-free bread", "bière sans alcool".
+    if (isNegated) return isPreparation(term) && other.substance === term.substance;
+    // "Chicken sausage" states its species.
+    const isSpecies = other.kind === "certain" && SPECIES_SUBSTANCES.includes(other.substance);
+    return term.substance === "unspecified_meat" && isSpecies && !qualifiers.has(other.start);
+  });
+}
+
+function getEvidence(term: TermMatch, isTrace: boolean, qualifier?: Qualifier): EvidenceKind {
+  if (isTrace) return "trace";
+  // A hazelnut flavour can hold enough hazelnut to matter, so only diets get the benefit of doubt.
+  const isOnlyFlavour = qualifier === "flavour" && !isAllergen(term.substance);
+  return term.kind === "ambiguous" || isOnlyFlavour ? "possible" : "ingredient";
+}
+
+/** Returns what `text` says is, or may be, in the product, in order. Linear in its length. */
+export function findMentions(text: ParsedText): Mention[] {
+  const qualifiers = findQualifiers(text);
+  const isTrace = findTraceClauses(text);
+  return text.terms
+    .filter((term, termIndex) => !isRuledOut(text, term, termIndex, qualifiers))
+    .map((term) => ({
+      substance: term.substance,
+      evidence: getEvidence(term, isTrace[term.start] === true, qualifiers.get(term.start)),
+      isPreparation: isPreparation(term),
+      startOffset: text.tokens[term.start]?.startOffset ?? 0,
+      endOffset: text.tokens[term.end - 1]?.endOffset ?? 0,
+    }));
+}
