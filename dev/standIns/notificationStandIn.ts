@@ -20,6 +20,7 @@ export type NotificationStandIn = NotificationService & {
   getPending(): ScheduledNotification[];
   /** The notifications that the user has seen, oldest first. */
   getDelivered(): NotificationMessage[];
+  subscribeToDeliveries(listener: (message: NotificationMessage) => void): () => void;
   /** Without a subscriber, the tap is kept for the next one, like a tap that launches the app. */
   simulateTap(message: Pick<NotificationMessage, "target">): void;
 };
@@ -32,12 +33,15 @@ export function createNotificationStandIn(
   const permissionStandIn = createPermissionStandIn(permissionStatus);
   const pendingById = new Map<string, ScheduledNotification>();
   const taps = createEmitter<[NotificationTarget]>();
+  const deliveries = createEmitter<[NotificationMessage]>();
   let deliveredMessages: NotificationMessage[] = [];
   let channelNames: Record<NotificationChannel, string> | null = null;
   let launchTarget: NotificationTarget | null = null;
 
   function deliverMessage(message: NotificationMessage) {
-    if (permissionStandIn.permission.status === "granted") deliveredMessages.push(message);
+    if (permissionStandIn.permission.status !== "granted") return;
+    deliveredMessages.push(message);
+    deliveries.emit(message);
   }
 
   function getPending() {
@@ -89,6 +93,7 @@ export function createNotificationStandIn(
     getChannelNames: () => channelNames,
     getPending,
     getDelivered: () => [...deliveredMessages],
+    subscribeToDeliveries: deliveries.subscribe,
     simulateTap({ target }) {
       if (taps.hasListeners()) taps.emit(target);
       else launchTarget = target;

@@ -7,7 +7,8 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chro
 
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  const executablePath = searchPath
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find((path) => existsSync(path));

@@ -6,7 +6,13 @@ export function registerCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-/** Runs the registered cleanups, newest first. Jest calls it after each test. */
+/** Runs every registered cleanup, newest first, even if one throws. Jest calls it after each test. */
 export async function runCleanups(): Promise<void> {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  const cleanup = cleanups.pop();
+  if (!cleanup) return;
+  try {
+    await cleanup();
+  } finally {
+    await runCleanups();
+  }
 }
