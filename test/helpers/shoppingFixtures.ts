@@ -1,5 +1,5 @@
 import { setListItemTicked } from "@db/repositories/listItemRepository";
-import type { CalendarDate } from "@domain/date/calendarDate";
+import { toCalendarDate, type CalendarDate } from "@domain/date/calendarDate";
 import type { PriceUnit } from "@domain/money/money";
 import type { Store } from "@domain/prices/store";
 import type { ListEntry } from "@domain/shopping/listEntry";
@@ -7,7 +7,7 @@ import type { Session } from "@workflows/session";
 import { addListItems, type ListItemRequest } from "@workflows/shopping/addListItems";
 import { updateListItem } from "@workflows/shopping/changeListItem";
 import { recordPrice } from "@workflows/shopping/changePrices";
-import { createStore } from "@workflows/shopping/changeStores";
+import { ensureStore, writeStore } from "@workflows/shopping/changeStores";
 import { readListContent } from "@workflows/shopping/readListContent";
 
 export type TestListItem = ListItemRequest & { priceCents?: number; isTicked?: boolean };
@@ -28,7 +28,7 @@ export function createTestStore(
   name: string,
   isFavourite = false,
 ): Promise<Store> {
-  return createStore(session, { name, isFavourite });
+  return writeStore(session, { name, isFavourite });
 }
 
 export type TestPrice = {
@@ -43,12 +43,21 @@ export type TestPrice = {
 /** Creates the store if needed, and resolves to it. */
 export async function recordTestPrice(session: Session, price: TestPrice): Promise<Store> {
   const { name, barcode = null, priceCents, priceUnit = "pcs", date = "2027-01-04" } = price;
-  const store = await createTestStore(session, price.storeName);
+  const { database, services } = session;
+  const { storeName } = price;
   const product = { name, barcode };
-  await recordPrice(session, { product, storeId: store.id, priceCents, priceUnit, date });
-  return store;
+  await recordPrice(session, {
+    id: services.generateId(),
+    product,
+    storeName,
+    priceCents,
+    priceUnit,
+    date,
+  });
+  return ensureStore(database, services, storeName);
 }
 
 export async function readListEntries(session: Session, listId: string): Promise<ListEntry[]> {
-  return (await readListContent(session.database, listId))?.entries ?? [];
+  const today = toCalendarDate(session.services.clock.getNow());
+  return (await readListContent(session.database, listId, today))?.entries ?? [];
 }

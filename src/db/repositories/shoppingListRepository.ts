@@ -3,7 +3,8 @@ import { z } from "zod";
 import type { ShoppingList, ShoppingListSummary } from "@domain/shopping/shoppingList";
 
 import type { Executor } from "../Database";
-import { shoppingListRowSchema } from "../schemas/shoppingRows";
+import { createJsonColumnSchema } from "../schemas/columns";
+import { listItemRowSchema, shoppingListRowSchema } from "../schemas/shoppingRows";
 import { insertRows, selectRow, selectRows, updateRows } from "../statements";
 
 function toShoppingList(row: z.output<typeof shoppingListRowSchema>): ShoppingList {
@@ -18,12 +19,25 @@ function toShoppingList(row: z.output<typeof shoppingListRowSchema>): ShoppingLi
 
 const listSchema = shoppingListRowSchema.transform(toShoppingList);
 
+const PREVIEW_ITEM_COUNT = 5;
+
+const previewItemSchema = z.object({
+  id: listItemRowSchema.shape.id,
+  foodId: listItemRowSchema.shape.food_id,
+  category: listItemRowSchema.shape.category,
+});
+
 const listSummarySchema = shoppingListRowSchema
-  .extend({ item_count: z.int(), ticked_count: z.int() })
+  .extend({
+    item_count: z.int(),
+    ticked_count: z.int(),
+    preview_items: createJsonColumnSchema(z.array(previewItemSchema)),
+  })
   .transform((row): ShoppingListSummary => ({
     ...toShoppingList(row),
     itemCount: row.item_count,
     tickedCount: row.ticked_count,
+    previewItems: row.preview_items,
   }));
 
 const LAST_USED_FIRST = "ORDER BY last_used_at DESC, shopping_lists.rowid DESC";
@@ -40,7 +54,14 @@ export function getShoppingListSummaries(executor: Executor): Promise<ShoppingLi
   return selectRows(
     executor,
     listSummarySchema,
-    `SELECT shopping_lists.*, count(list_items.id) AS item_count, count(item_id) AS ticked_count
+    `SELECT shopping_lists.*, count(list_items.id) AS item_count, count(item_id) AS ticked_count,
+       (
+         SELECT json_group_array(json_object('id', id, 'foodId', food_id, 'category', category))
+         FROM (
+           SELECT * FROM list_items WHERE list_id = shopping_lists.id
+           ORDER BY rowid LIMIT ${PREVIEW_ITEM_COUNT}
+         )
+       ) AS preview_items
      FROM shopping_lists
      LEFT JOIN list_items ON list_id = shopping_lists.id
      LEFT JOIN list_item_ticks ON item_id = list_items.id

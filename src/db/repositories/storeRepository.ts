@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { CalendarDate } from "@domain/date/calendarDate";
 import type { Store, StoreSummary } from "@domain/prices/store";
 import { sortByName } from "@domain/text/sortByName";
 
@@ -32,8 +33,16 @@ export async function getStoreSummaries(executor: Executor): Promise<StoreSummar
   return stores.map((store) => ({ ...store, priceCount: priceCounts.get(store.id) ?? 0 }));
 }
 
-export function findStore(executor: Executor, storeId: string): Promise<Store | null> {
-  return selectRow(executor, storeSchema, "SELECT * FROM stores WHERE id = ?", [storeId]);
+/** The store of the last price entered, if that price is dated `date`. */
+export function findStorePricedOn(executor: Executor, date: CalendarDate): Promise<Store | null> {
+  return selectRow(
+    executor,
+    storeSchema,
+    `SELECT stores.* FROM stores
+     JOIN (SELECT store_id, date FROM price_records ORDER BY rowid DESC LIMIT 1) ON store_id = id
+     WHERE date = ?`,
+    [date],
+  );
 }
 
 export function saveStore(executor: Executor, store: Store): Promise<void> {

@@ -1,13 +1,23 @@
 import type { ItemPrice } from "./itemPrice";
 import type { ListItem, ShoppingList } from "./shoppingList";
 import { getFoodLineage } from "../catalog/food";
+import type { PriceRecord } from "../prices/priceRecord";
 import type { ProductSummary } from "../product/product";
+import type { MatchKind } from "../recalls/recallMatch";
 import { hasPlaceholderName } from "../stock/stockItem";
 import { normalizeText } from "../text/normalize";
 
-/** A list item as it is shown: with its price, and its product if it has a barcode. */
-export type ListEntry = ListItem & { price: ItemPrice | null; product: ProductSummary | null };
+/** A list item as it is shown. Only one with a barcode has a `product` or a `recallKind`. */
+export type ListEntry = ListItem & {
+  /** The price for the list's store. */
+  price: ItemPrice | null;
+  /** The latest record of each store, latest first. */
+  currentPrices: PriceRecord[];
+  product: ProductSummary | null;
+  recallKind: MatchKind | null;
+};
 
+/** `entries` is ordered by category, then by name. */
 export type ListContent = { list: ShoppingList; entries: ListEntry[] };
 
 /** An item scanned before its lookup finished has its barcode as name; this fills it in. */

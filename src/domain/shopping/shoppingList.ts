@@ -13,7 +13,12 @@ export type ShoppingList = {
   lastUsedAt: string;
 };
 
-export type ShoppingListSummary = ShoppingList & { itemCount: number; tickedCount: number };
+export type ShoppingListSummary = ShoppingList & {
+  itemCount: number;
+  tickedCount: number;
+  /** The first few items, for their illustrations. */
+  previewItems: Pick<ListItem, "id" | "foodId" | "category">[];
+};
 
 export type ListItem = ProductReference &
   Amount & {

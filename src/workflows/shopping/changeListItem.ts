@@ -1,5 +1,6 @@
 import type { Executor } from "@db/Database";
 import {
+  deleteListItemHistoryEntry,
   findListItemHistoryEntry,
   saveListItemHistoryEntry,
 } from "@db/repositories/listItemHistoryRepository";
@@ -38,12 +39,15 @@ export function updateListItem(
   changes: ListItemChanges,
 ): Promise<void> {
   return database.runInTransaction(async (transaction) => {
-    const item = { ...(await getListItem(transaction, itemId)), ...changes };
+    const previousItem = await getListItem(transaction, itemId);
+    const item = { ...previousItem, ...changes };
     const history = await findListItemHistoryEntry(transaction, getProductKey(item));
     const correctedCategory = changes.category ?? history?.correctedCategory ?? null;
     if (changes.name !== undefined && item.barcode === null) {
       const { language } = await getProfile(transaction);
       const { foodId, category } = identifyName(item.name, language);
+      // A renamed item was most often mistyped, and must not come back as a recent item.
+      await deleteListItemHistoryEntry(transaction, getProductKey(previousItem));
       item.foodId = foodId;
       item.category = correctedCategory ?? (category === "other" ? item.category : category);
     }

@@ -2,20 +2,26 @@ import {
   deletePriceRecord,
   deleteProductsWithoutPrices,
   savePriceRecords,
-  type ProductPrice,
 } from "@db/repositories/priceRepository";
+import type { PriceEntry } from "@domain/prices/priceRecord";
+import type { ProductReference } from "@domain/prices/productKey";
 
+import { ensureStore } from "./changeStores";
 import type { Session } from "../session";
 
-/** Adds a record, or with the `id` of an existing one corrects it. */
-export function recordPrice(
-  { database, services }: Session,
-  price: Omit<ProductPrice, "id"> & { id?: string },
-): Promise<void> {
-  const id = price.id ?? services.generateId();
-  return database.runInTransaction((transaction) =>
-    savePriceRecords(transaction, [{ ...price, id }]),
-  );
+export type PriceRequest = Omit<PriceEntry, "storeId"> & {
+  id: string;
+  product: ProductReference;
+  /** A store that does not exist yet is created. */
+  storeName: string;
+};
+
+/** Adds a record, or with the `id` of an existing one corrects it. Repeating it adds nothing. */
+export function recordPrice({ database, services }: Session, request: PriceRequest): Promise<void> {
+  return database.runInTransaction(async (transaction) => {
+    const store = await ensureStore(transaction, services, request.storeName);
+    await savePriceRecords(transaction, [{ ...request, storeId: store.id }]);
+  });
 }
 
 export function removePrice({ database }: Session, recordId: string): Promise<void> {

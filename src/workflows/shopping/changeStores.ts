@@ -1,20 +1,47 @@
+import type { Executor } from "@db/Database";
 import { deleteProductsWithoutPrices } from "@db/repositories/priceRepository";
+import { setShoppingListStore } from "@db/repositories/shoppingListRepository";
 import { deleteStore, getStores, saveStore } from "@db/repositories/storeRepository";
 import { findStoreByName, type Store } from "@domain/prices/store";
+import type { Services } from "@services/Services";
 
 import type { Session } from "../session";
 
-/** If a store already has that name, resolves to it, so that its prices are not split in two. */
-export function createStore(
+/** Resolves to the store named `name`, creating it if there is none. */
+export async function ensureStore(
+  transaction: Executor,
+  { generateId }: Services,
+  name: string,
+): Promise<Store> {
+  const existingStore = findStoreByName(await getStores(transaction), name);
+  if (existingStore) return existingStore;
+  const store = { id: generateId(), name, isFavourite: false };
+  await saveStore(transaction, store);
+  return store;
+}
+
+/** Adds a store, or with the `id` of an existing one changes it. */
+export function writeStore(
   { database, services }: Session,
-  fields: Omit<Store, "id">,
+  { id, name, isFavourite }: Omit<Store, "id"> & { id?: string },
 ): Promise<Store> {
   return database.runInTransaction(async (transaction) => {
-    const existingStore = findStoreByName(await getStores(transaction), fields.name);
-    if (existingStore) return existingStore;
-    const store = { ...fields, id: services.generateId() };
+    const storeId = id ?? (await ensureStore(transaction, services, name)).id;
+    const store = { id: storeId, name, isFavourite };
     await saveStore(transaction, store);
     return store;
+  });
+}
+
+/** Sets the store at which a list is shopped. A `storeName` of `null` clears it. */
+export function selectListStore(
+  { database, services }: Session,
+  listId: string,
+  storeName: string | null,
+): Promise<void> {
+  return database.runInTransaction(async (transaction) => {
+    const store = storeName === null ? null : await ensureStore(transaction, services, storeName);
+    await setShoppingListStore(transaction, listId, store?.id ?? null);
   });
 }
 

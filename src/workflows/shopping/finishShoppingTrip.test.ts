@@ -1,9 +1,10 @@
 import { getTickedItemIds } from "@db/repositories/listItemRepository";
 import { getPriceHistory } from "@db/repositories/priceRepository";
 import { listActiveStockItems } from "@db/repositories/stockRepository";
+import { getStores } from "@db/repositories/storeRepository";
 import { getProductKey } from "@domain/prices/productKey";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
-import { createTestList, createTestStore, readListEntries } from "@test/helpers/shoppingFixtures";
+import { createTestList, readListEntries } from "@test/helpers/shoppingFixtures";
 
 import { finishShoppingTrip, type ShoppingTrip } from "./finishShoppingTrip";
 
@@ -17,20 +18,20 @@ describe("finishShoppingTrip", () => {
   const readState = async () => ({
     prices: await readApplePrices(),
     stock: await readStock(),
+    stores: await getStores(session.database),
     entries: await readListEntries(session, trip.listId),
     tickedIds: await getTickedItemIds(session.database, trip.listId),
   });
 
   beforeEach(async () => {
     session = await createTestSession();
-    const store = await createTestStore(session, "Market");
     const { listId, itemIds } = await createTestList(session, [
       { name: "Apples", quantity: "500", unit: "g", isTicked: true },
       { name: "Bin bags", isTicked: true },
       { name: "Butter" },
     ]);
     const applesId = itemIds[0]!;
-    const prices = { storeId: store.id, centsByItemId: { [applesId]: 249 } };
+    const prices = { storeName: "Market", centsByItemId: { [applesId]: 249 } };
     trip = { listId, prices, stockItemIds: [applesId] };
   });
 

@@ -1,12 +1,16 @@
 import type { Executor } from "@db/Database";
 import { deleteListItems, getTickedItemIds } from "@db/repositories/listItemRepository";
 import { savePriceRecords, type ProductPrice } from "@db/repositories/priceRepository";
-import { markShoppingListUsed } from "@db/repositories/shoppingListRepository";
+import {
+  markShoppingListUsed,
+  setShoppingListStore,
+} from "@db/repositories/shoppingListRepository";
 import { toCalendarDate, type CalendarDate } from "@domain/date/calendarDate";
 import { getPriceUnit } from "@domain/money/money";
 import type { ListEntry } from "@domain/shopping/listEntry";
 import type { StockDraft } from "@domain/stock/stockItem";
 
+import { ensureStore } from "./changeStores";
 import { readListContent } from "./readListContent";
 import { requestReminderPermission } from "../reminders/requestReminderPermission";
 import type { Session } from "../session";
@@ -16,7 +20,7 @@ import { suggestStockDraft } from "../stock/suggestStockDraft";
 export type ShoppingTrip = {
   listId: string;
   /** The prices that the user reviewed, by item id; `null` if there are none to record. */
-  prices: { storeId: string; centsByItemId: Record<string, number> } | null;
+  prices: { storeName: string; centsByItemId: Record<string, number> } | null;
   /** The ticked items to put in stock. */
   stockItemIds: readonly string[];
 };
@@ -47,19 +51,21 @@ export async function finishShoppingTrip(
   const today = toCalendarDate(now);
 
   const summary = await database.runInTransaction(async (transaction) => {
-    const content = await readListContent(transaction, listId);
+    const content = await readListContent(transaction, listId, today);
     const tickedIds = new Set(await getTickedItemIds(transaction, listId));
     const boughtEntries = content?.entries.filter(({ id }) => tickedIds.has(id)) ?? [];
+
+    const store = prices && (await ensureStore(transaction, services, prices.storeName));
 
     const records: ProductPrice[] = [];
     const drafts: StockDraft[] = [];
     for (const entry of boughtEntries) {
       const priceCents = prices?.centsByItemId[entry.id];
-      if (prices && priceCents !== undefined) {
+      if (store && priceCents !== undefined) {
         records.push({
           id: services.generateId(),
           product: entry,
-          storeId: prices.storeId,
+          storeId: store.id,
           priceCents,
           priceUnit: getPriceUnit(entry.unit),
           date: today,
@@ -73,6 +79,7 @@ export async function finishShoppingTrip(
     await savePriceRecords(transaction, records);
     await addStockItems(transaction, services, drafts);
     await deleteListItems(transaction, [...tickedIds]);
+    if (store) await setShoppingListStore(transaction, listId, store.id);
     await markShoppingListUsed(transaction, listId, now.toISOString());
     return { boughtCount: tickedIds.size, priceCount: records.length, stockedCount: drafts.length };
   });
