@@ -5,16 +5,11 @@ import {
 } from "@api/openFoodFactsClient";
 import { getProfile } from "@db/repositories/profileRepository";
 import { listProviderCodes } from "@domain/barcode/upcE";
+import type { LookupActivity } from "@domain/product/lookupState";
 
 import { LookupRateLimiter } from "./LookupRateLimiter";
 import { downloadProductPhoto, saveLookupAnswer } from "./saveLookupAnswer";
 import { defineSessionState, type Session } from "../session";
-
-/**
- * `queued`: held back by the app's own rate limit. `busy`: the provider refused, and the request
- * will be repeated. `unreachable` and `failed`: the lookup stopped, and the product stays pending.
- */
-export type LookupActivity = "idle" | "fetching" | "queued" | "busy" | "unreachable" | "failed";
 
 type LookupResult = Exclude<ProductFetchResult, { status: "busy" }>;
 
