@@ -5,7 +5,15 @@ import type { Storage } from "./storage";
 
 /** A state that changes how long a food keeps, or what a recipe can do with it. */
 export type FoodForm =
-  "frozen" | "canned" | "dried" | "smoked" | "prepared" | "imitation" | "flavoured" | "fresh";
+  | "frozen"
+  | "canned"
+  | "dried"
+  | "smoked"
+  | "roasted"
+  | "prepared"
+  | "imitation"
+  | "flavoured"
+  | "fresh";
 
 /** See `ShelfLife`. */
 type ShelfLifeDays = readonly [sealed: number | null, opened: number | null, frozen: number | null];

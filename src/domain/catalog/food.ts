@@ -1,5 +1,5 @@
 import { FOODS, type Food, type FoodId } from "@data/catalog/foods";
-import type { Language, StorageLocation } from "@data/vocabulary";
+import type { Language, ListCategory, StorageLocation } from "@data/vocabulary";
 
 const THAWED_DAYS = 1;
 
@@ -32,4 +32,13 @@ export function getShelfLifeDays(food: Food, location: StorageLocation): number 
   if (food.location === "freezer") return location === "fridge" ? THAWED_DAYS : null;
   const isUnrefrigerated = food.location === "fridge" && location === "pantry";
   return isUnrefrigerated && food.dateType === "use_by" ? null : food.shelfLife.sealedDays;
+}
+
+/** Whether `food` is `genericFood` or one of its kinds. False when either is unknown. */
+export function isKindOf(food: Food | null, genericFood: Food | null): boolean {
+  return food !== null && genericFood !== null && getFoodLineage(food.id).includes(genericFood.id);
+}
+
+export function isEdible({ category }: { category: ListCategory }): boolean {
+  return category !== "hygiene" && category !== "household" && category !== "other";
 }

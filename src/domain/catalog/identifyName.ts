@@ -1,18 +1,21 @@
-import { FOODS } from "@data/catalog/foods";
-import { LANGUAGES, type Language } from "@data/vocabulary";
+import { FROZEN, GROCERY, OTHER, type Storage } from "@data/catalog/storage";
+import type { Language } from "@data/vocabulary";
 
-import type { Identification } from "./identification";
-import { normalizeText } from "../text/normalize";
+import { applyForms } from "./applyForms";
+import { toIdentification, type Identification } from "./identification";
+import { parseName, type ParsedName } from "./parseName";
 
-export function identifyName(name: string, language?: Language): Identification {
-  const key = normalizeText(name);
-  const languages = language ? [language, ...LANGUAGES] : LANGUAGES;
-  const food = FOODS.find(({ names }) =>
-    languages.some((code) => normalizeText(names[code]) === key),
-  );
-  return {
-    foodId: food?.id ?? null,
-    category: food?.category ?? "other",
-    location: food?.location ?? "pantry",
-  };
+/** The aisle of a name that holds no known noun, such as "Surgelés". */
+function guessStorage({ forms }: ParsedName): Storage {
+  if (forms.includes("frozen")) return FROZEN;
+  return forms.includes("canned") || forms.includes("dried") ? GROCERY : OTHER;
+}
+
+/** `name` may be in any of the three languages; `language` decides where it reads in several. */
+export function identifyName(name: string, language: Language = "en"): Identification {
+  const parsedName = parseName(name, language);
+  const { head, forms, isHeadUncertain } = parsedName;
+  if (!head) return toIdentification({ food: null, storage: guessStorage(parsedName) });
+  const { food, storage } = applyForms(head, forms);
+  return toIdentification({ food: isHeadUncertain ? null : food, storage });
 }

@@ -1,7 +1,103 @@
-import type { Identification } from "./identification";
-import { identifyName } from "./identifyName";
-import type { ProductFacts } from "../product/productFacts";
+import type { Food } from "@data/catalog/foods";
+import { GROCERY, HOUSEHOLD, HYGIENE, OTHER, type Storage } from "@data/catalog/storage";
+import { LANGUAGES, type Language } from "@data/vocabulary";
+
+import { applyForms, type Candidate } from "./applyForms";
+import { isEdible, isKindOf } from "./food";
+import { toIdentification, type Identification } from "./identification";
+import { parseName, type ParsedName } from "./parseName";
+import { guessStorageFromTagText, readCategoryTags, type TagReading } from "./readCategoryTags";
+import type { ProductFacts, ProductType } from "../product/productFacts";
+import { splitWords } from "../text/normalize";
+
+const NON_FOOD_STORAGES: Record<Exclude<ProductType, "food">, Storage> = {
+  beauty: HYGIENE,
+  petfood: OTHER,
+  product: HOUSEHOLD,
+};
+
+const UNREADABLE_NAME: ParsedName = {
+  head: null,
+  forms: [],
+  isHeadUncertain: true,
+  hasUnknownWord: true,
+};
+
+/** Brands are removed unless they are the whole name, since many are food words ("Le Chat"). */
+function removeBrands(name: string, brands: string[]): string {
+  const brandWords = new Set(brands.flatMap(splitWords));
+  const words = name
+    .split(/\s+/)
+    .filter((word) => !splitWords(word).every((part) => brandWords.has(part)));
+  return words.length > 0 ? words.join(" ") : name;
+}
+
+/** Parses the first of the product's names that holds a known noun. */
+function parseProductName(facts: ProductFacts): ParsedName {
+  const mainLanguage = LANGUAGES.find((language) => language === facts.languageCode);
+  const names: [string | null | undefined, Language][] = [
+    [mainLanguage && facts.name, mainLanguage ?? "en"],
+    ...LANGUAGES.map((language): [string | undefined, Language] => [
+      facts.localizedNames[language],
+      language,
+    ]),
+    [facts.name, "en"],
+    [facts.genericName, mainLanguage ?? "en"],
+  ];
+  for (const [name, language] of names) {
+    const parsedName = name ? parseName(removeBrands(name, facts.brands), language) : null;
+    if (parsedName?.head) return parsedName;
+  }
+  return UNREADABLE_NAME;
+}
+
+/** A name alone is weak evidence: an unknown word may turn a plain ingredient into a dish. */
+function getNamedFood({ head, isHeadUncertain, hasUnknownWord }: ParsedName): Food | null {
+  if (!head?.food || isHeadUncertain) return null;
+  return head.food.isCompound || !isEdible(head.food) || !hasUnknownWord ? head.food : null;
+}
+
+function selectFood(tags: TagReading, name: ParsedName): Food | null {
+  if (!tags.food) return getNamedFood(name);
+  const headFood = name.head?.food ?? null;
+  if (isKindOf(headFood, tags.food)) return headFood;
+  const isContradicted = name.head !== null && !isKindOf(tags.food, headFood);
+  return isContradicted && !tags.food.isCompound ? null : tags.food;
+}
+
+function identifyNonFood(storage: Storage, tags: TagReading, name: ParsedName): Candidate {
+  const food = [tags.food, getNamedFood(name)].find(
+    (candidate) => candidate && !isEdible(candidate),
+  );
+  return { food: food ?? null, storage: food ?? storage };
+}
+
+function identifyFood(facts: ProductFacts, tags: TagReading, name: ParsedName): Candidate {
+  const forms = [...tags.forms, ...name.forms];
+  const storage =
+    tags.storage ??
+    tags.food ??
+    name.head?.storage ??
+    guessStorageFromTagText(facts.categoryTags) ??
+    GROCERY;
+  const aisle = applyForms(
+    { food: null, storage },
+    tags.storage ? forms.filter((form) => form !== "prepared") : forms,
+  );
+  const food = selectFood(tags, name);
+  const candidate = food && applyForms({ food, storage: food }, forms);
+  // A food outside the aisle that the tags give is only a flavour or an ingredient.
+  return candidate?.food && candidate.storage.category === aisle.storage.category
+    ? candidate
+    : aisle;
+}
 
 export function identifyProduct(facts: ProductFacts): Identification {
-  return identifyName(facts.name ?? "");
+  const tags = readCategoryTags(facts.categoryTags);
+  const name = parseProductName(facts);
+  return toIdentification(
+    facts.productType === "food"
+      ? identifyFood(facts, tags, name)
+      : identifyNonFood(NON_FOOD_STORAGES[facts.productType], tags, name),
+  );
 }

@@ -1,15 +1,59 @@
 import { FOODS, type Food } from "@data/catalog/foods";
 import type { Language } from "@data/vocabulary";
 
-import { normalizeText } from "../text/normalize";
+import { createLazyValue } from "./createLazyValue";
+import { splitWords } from "../text/normalize";
 
 /** `name` is the display name or the synonym that matched, ready to fill a name field. */
 export type FoodSuggestion = { food: Food; name: string };
 
+type SearchEntry = FoodSuggestion & {
+  /** Each folded word follows a space, so that " cre" matches only the start of a word. */
+  searchText: string;
+  isSynonym: boolean;
+};
+
+function createSearchEntries(language: Language): SearchEntry[] {
+  const entries = FOODS.flatMap((food) =>
+    [food.names[language], ...food.synonyms[language]].map((name, index) => ({
+      food,
+      name: name.charAt(0).toUpperCase() + name.slice(1),
+      searchText: ` ${splitWords(name).join(" ")}`,
+      isSynonym: index > 0,
+    })),
+  );
+  return entries.sort((first, second) => first.searchText.length - second.searchText.length);
+}
+
+const SEARCH_ENTRY_GETTERS: Record<Language, () => SearchEntry[]> = {
+  en: createLazyValue(() => createSearchEntries("en")),
+  fr: createLazyValue(() => createSearchEntries("fr")),
+  es: createLazyValue(() => createSearchEntries("es")),
+};
+
+/** Lower is better: the whole name, the start of a name, the start of a synonym, a later word. */
+function rankEntry({ searchText, isSynonym }: SearchEntry, query: string): number {
+  if (searchText === query) return 0;
+  return (searchText.startsWith(query) ? 1 : 3) + (isSynonym ? 1 : 0);
+}
+
+/** Foods with a name in which each word of `text` starts a word; one suggestion for each food. */
 export function searchFoods(text: string, language: Language, limit: number): FoodSuggestion[] {
-  const query = normalizeText(text);
-  if (query === "") return [];
-  return FOODS.filter((food) => normalizeText(food.names[language]).includes(query))
-    .slice(0, limit)
-    .map((food) => ({ food, name: food.names[language] }));
+  const prefixes = splitWords(text).map((word) => ` ${word}`);
+  if (prefixes.length === 0) return [];
+  const query = prefixes.join("");
+
+  const entriesByRank: SearchEntry[][] = [];
+  const matches = prefixes.reduce(
+    (entries, prefix) => entries.filter((entry) => entry.searchText.includes(prefix)),
+    SEARCH_ENTRY_GETTERS[language](),
+  );
+  for (const entry of matches) (entriesByRank[rankEntry(entry, query)] ??= []).push(entry);
+
+  const suggestions = new Map<Food, FoodSuggestion>();
+  for (const { food, name } of entriesByRank.flat()) {
+    if (suggestions.size === limit) break;
+    if (!suggestions.has(food)) suggestions.set(food, { food, name });
+  }
+  return [...suggestions.values()];
 }

@@ -1,0 +1,70 @@
+import type { FoodForm } from "@data/catalog/foodDefinition";
+import type { Language } from "@data/vocabulary";
+
+import { isEdible, isKindOf } from "./food";
+import type { Noun } from "./termIndex";
+import { tokenizeName, type Token } from "./tokenizeName";
+
+export type ParsedName = {
+  /** The noun that says what the thing is: "pasta" in "spinach pasta". */
+  head: Noun | null;
+  /** Includes "flavoured" when the name holds a second, unrelated noun. */
+  forms: FoodForm[];
+  /** An unknown word stands where the head noun would, so `head` may be only a flavour. */
+  isHeadUncertain: boolean;
+  hasUnknownWord: boolean;
+};
+
+function isNoun(token: Token): token is Noun {
+  return token.kind === "noun";
+}
+
+function removeNegatedTokens(tokens: Token[]): Token[] {
+  return tokens.filter((_, index) => tokens[index - 1]?.kind !== "negation");
+}
+
+/** English puts the head noun last, before any complement; French and Spanish put it first. */
+function orderHeadFirst(tokens: Token[], language: Language): Token[] {
+  if (language !== "en") return tokens;
+  const linkIndex = tokens.findIndex((token) => token.kind === "link");
+  const end = linkIndex > 0 ? linkIndex : tokens.length;
+  return [...tokens.slice(0, end).reverse(), ...tokens.slice(end)];
+}
+
+function selectHead(nouns: Noun[]): Noun | undefined {
+  const [first] = nouns;
+  if (!first || !isEdible(first.storage)) return first;
+  // "Lait pour le corps" is not milk, wherever "corps" stands.
+  const nonFoodWord = nouns.find((noun) => !noun.food && !isEdible(noun.storage));
+  // "Fromage comté" is Comté.
+  const specificNoun = nouns.findLast((noun) => isKindOf(noun.food, first.food));
+  return nonFoodWord ?? specificNoun ?? first;
+}
+
+function hasUnknownComplement(tokens: Token[]): boolean {
+  return tokens.some(
+    (token, index) => token.kind === "link" && tokens[index + 1]?.kind === "unknown",
+  );
+}
+
+export function parseName(name: string, preferredLanguage: Language): ParsedName {
+  const { language, tokens: allTokens } = tokenizeName(name, preferredLanguage);
+  const tokens = orderHeadFirst(removeNegatedTokens(allTokens), language);
+  const nouns = tokens.filter(isNoun);
+  const head =
+    selectHead(nouns) ?? tokens.find((token): token is Noun => token.kind === "cut") ?? null;
+
+  const forms = tokens.flatMap((token) => (token.kind === "form" ? [token.form] : []));
+  const hasFlavour = nouns.some(
+    (noun) => noun !== head && !isKindOf(head?.food ?? null, noun.food),
+  );
+  if (hasFlavour || hasUnknownComplement(tokens)) forms.push("flavoured");
+
+  const unknownIndex = tokens.findIndex((token) => token.kind === "unknown");
+  return {
+    head,
+    forms,
+    isHeadUncertain: unknownIndex >= 0 && unknownIndex < tokens.findIndex(isNoun),
+    hasUnknownWord: unknownIndex >= 0,
+  };
+}
