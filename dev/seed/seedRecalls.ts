@@ -1,3 +1,7 @@
+import { syncRecalls } from "@workflows/recalls/syncRecalls";
 import type { Session } from "@workflows/session";
 
-export async function seedRecalls(_session: Session): Promise<void> {}
+/** Downloads the sample feed, in which no recall concerns the seeded stock. */
+export async function seedRecalls(session: Session): Promise<void> {
+  await syncRecalls(session);
+}

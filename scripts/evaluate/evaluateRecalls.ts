@@ -3,12 +3,8 @@ import { z } from "zod";
 import { productRecordSchema } from "@api/validators/productRecord";
 import { recallRecordSchema } from "@api/validators/recallRecord";
 import { normalizeBarcode } from "@domain/barcode/barcode";
-import {
-  buildRecallCriteria,
-  listRecallKeys,
-  matchSubjects,
-  prepareSubject,
-} from "@domain/recalls/recallMatcher";
+import { buildKeyedRecall, buildKeyedSubject } from "@domain/recalls/recallCriteria";
+import { matchSubjects } from "@domain/recalls/recallMatcher";
 
 const codeSchema = z.object({ code: z.coerce.string() });
 
@@ -21,23 +17,18 @@ export function evaluateRecalls(records: unknown[]): unknown[] {
 
 /** Runs the matcher of the stock check, with each product as a stock item. */
 export function evaluateMatches(recallRecords: unknown[], productRecords: unknown[]): unknown[] {
-  const candidates = recallRecords
+  const recalls = recallRecords
     .flatMap((record) => recallRecordSchema.safeParse(record).data ?? [])
-    .map((recall) => {
-      const criteria = buildRecallCriteria(recall);
-      return { recallId: recall.id, criteria, keys: listRecallKeys(criteria) };
-    });
+    .map(buildKeyedRecall);
   const subjects = productRecords.map((record) => {
     const { code } = codeSchema.parse(record);
-    const facts = productRecordSchema.parse(record);
-    return prepareSubject({
-      code,
-      barcode: normalizeBarcode(code),
-      name: facts.localizedNames.fr ?? facts.name,
-      brand: facts.brands.join(", ") || null,
-    });
+    const { name, localizedNames, brands } = productRecordSchema.parse(record);
+    return buildKeyedSubject(
+      { code, barcode: normalizeBarcode(code), name, brand: null },
+      { names: [localizedNames.fr ?? null], brands },
+    );
   });
-  return matchSubjects(subjects, candidates).map(({ subject, recallId, kind }) => ({
+  return matchSubjects(subjects, recalls).map(({ subject, recallId, kind }) => ({
     code: subject.code,
     recallId,
     kind,

@@ -1,3 +1,8 @@
+const QUEUE_PRODUCT_ITEMS = `
+  INSERT INTO recall_check_queue
+  SELECT id FROM stock_items WHERE barcode = NEW.barcode AND status = 'active'
+  ON CONFLICT DO NOTHING;`;
+
 /**
  * `recall_answers` and `recall_notifications` are user data. They have no foreign key, because
  * they must outlive a restore, which does not carry the feed, and an undone delete of their item.
@@ -76,11 +81,27 @@ export const RECALLS_MIGRATION = `
   CREATE TABLE recall_check_queue (item_id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 
   CREATE TRIGGER queue_recall_check_on_item_insert AFTER INSERT ON stock_items
-  WHEN NEW.status = 'active' BEGIN
+  WHEN NEW.status = 'active' OR NEW.barcode IS NOT NULL BEGIN
     INSERT INTO recall_check_queue VALUES (NEW.id) ON CONFLICT DO NOTHING;
   END;
 
   CREATE TRIGGER queue_recall_check_on_item_update AFTER UPDATE ON stock_items BEGIN
     INSERT INTO recall_check_queue VALUES (NEW.id) ON CONFLICT DO NOTHING;
+  END;
+
+  CREATE TRIGGER queue_recall_check_on_product_insert AFTER INSERT ON products BEGIN
+    ${QUEUE_PRODUCT_ITEMS}
+  END;
+
+  CREATE TRIGGER queue_recall_check_on_product_update AFTER UPDATE ON products BEGIN
+    ${QUEUE_PRODUCT_ITEMS}
+  END;
+
+  CREATE TRIGGER queue_recall_check_on_correction_insert AFTER INSERT ON product_corrections BEGIN
+    ${QUEUE_PRODUCT_ITEMS}
+  END;
+
+  CREATE TRIGGER queue_recall_check_on_correction_update AFTER UPDATE ON product_corrections BEGIN
+    ${QUEUE_PRODUCT_ITEMS}
   END;
 `;

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { FeedRecall, RecallLot } from "@domain/recalls/recall";
+import { buildKeyedSubject, type ProductAliases } from "@domain/recalls/recallCriteria";
 import {
   compareByUrgency,
   isEarlierRecall,
@@ -7,18 +8,25 @@ import {
   type ProductRecall,
   type RecallSubject,
 } from "@domain/recalls/recallMatch";
-import { matchSubjects, prepareSubject, selectConcernedLots } from "@domain/recalls/recallMatcher";
+import { matchSubjects, selectConcernedLots } from "@domain/recalls/recallMatcher";
 
 import type { Executor } from "../Database";
 import {
   FEED_RECALL_COLUMNS,
+  productAliasRowSchema,
   recallCandidateRowSchema,
   recallWithLotsRowSchema,
 } from "../schemas/recallRows";
 import { JSON_LIST, selectRows } from "../statements";
+import { listOpenRecallIds, OPEN_MATCH_TABLES } from "./recallMatchRepository";
 
 /** The tables that `findProductRecalls` reads. Details and keys change only with their recall. */
-export const RECALL_LOOKUP_TABLES = ["recalls"] as const;
+export const RECALL_LOOKUP_TABLES = [
+  "recalls",
+  "products",
+  "product_corrections",
+  ...OPEN_MATCH_TABLES,
+] as const;
 
 type SubjectRecall<Subject> = {
   subject: Subject;
@@ -27,12 +35,31 @@ type SubjectRecall<Subject> = {
   lots: RecallLot[];
 };
 
-/** Finds the recalls that concern each of `subjects`, in at most two indexed queries. */
+async function getProductAliases(
+  executor: Executor,
+  subjects: readonly RecallSubject[],
+): Promise<Map<string | null, ProductAliases>> {
+  const entries = await selectRows(
+    executor,
+    productAliasRowSchema,
+    `SELECT barcode,
+       json_extract(facts, '$.name', '$.localizedNames.fr', '$.brands') AS provider_values,
+       correction ->> '$.name' AS corrected_name, correction ->> '$.brand' AS corrected_brand
+     FROM products LEFT JOIN product_corrections USING (barcode) WHERE barcode IN ${JSON_LIST}`,
+    [JSON.stringify(subjects.flatMap(({ barcode }) => barcode ?? []))],
+  );
+  return new Map(entries);
+}
+
+/** Finds the recalls that concern each of `subjects`, in at most three indexed queries. */
 export async function findSubjectRecalls<Subject extends RecallSubject>(
   executor: Executor,
   subjects: readonly Subject[],
 ): Promise<SubjectRecall<Subject>[]> {
-  const preparedSubjects = subjects.map(prepareSubject);
+  const aliases = await getProductAliases(executor, subjects);
+  const keyedSubjects = subjects.map((subject) =>
+    buildKeyedSubject(subject, aliases.get(subject.barcode)),
+  );
   const candidates = await selectRows(
     executor,
     recallCandidateRowSchema,
@@ -40,9 +67,9 @@ export async function findSubjectRecalls<Subject extends RecallSubject>(
        SELECT recall_id, json_group_array(lookup_key) AS lookup_keys FROM recall_keys
        WHERE lookup_key IN ${JSON_LIST} GROUP BY +recall_id
      ) JOIN recall_details USING (recall_id)`,
-    [JSON.stringify(preparedSubjects.flatMap(({ keys }) => keys))],
+    [JSON.stringify(keyedSubjects.flatMap(({ keys }) => keys))],
   );
-  const matches = matchSubjects(preparedSubjects, candidates);
+  const matches = matchSubjects(keyedSubjects, candidates);
   if (matches.length === 0) return [];
 
   const rows = await selectRows(
@@ -62,8 +89,8 @@ export async function findSubjectRecalls<Subject extends RecallSubject>(
 }
 
 /**
- * The scan-time check, for a pack bought `today`. Open recalls come before earlier ones, then
- * barcode matches before possible ones, then the newest.
+ * The scan-time check, for a pack bought `today`, most urgent first. A recall is not earlier while
+ * a pack already in stock, such as a frozen one, has an open match with it.
  */
 export async function findProductRecalls(
   executor: Executor,
@@ -72,7 +99,13 @@ export async function findProductRecalls(
 ): Promise<ProductRecall[]> {
   const pack = { addedDate: today, isInFreezer: false, expiryDate: null };
   const matches = await findSubjectRecalls(executor, [subject]);
+  if (matches.length === 0) return [];
+  const openRecallIds = await listOpenRecallIds(executor, subject.barcode);
   return matches
-    .map(({ recall, kind, lots }) => ({ recall, kind, isEarlier: isEarlierRecall(lots, pack) }))
+    .map(({ recall, kind, lots }) => ({
+      recall,
+      kind,
+      isEarlier: isEarlierRecall(lots, pack) && !openRecallIds.includes(recall.id),
+    }))
     .sort(compareByUrgency);
 }

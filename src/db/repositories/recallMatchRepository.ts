@@ -3,22 +3,26 @@ import { z } from "zod";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { RecallLot } from "@domain/recalls/recall";
 import {
-  compareByUrgency,
   getRecentConsumptionStart,
   MATCH_KINDS,
+  sortStockMatches,
   type MatchKind,
   type StockMatch,
 } from "@domain/recalls/recallMatch";
 
 import type { Executor } from "../Database";
-import { FEED_RECALL_COLUMNS, stockMatchRowSchema } from "../schemas/recallRows";
+import { stockMatchRowSchema } from "../schemas/recallMatchRows";
+import { FEED_RECALL_COLUMNS } from "../schemas/recallRows";
 import { insertRows, JSON_LIST, selectRows } from "../statements";
 
 /** The tables that `getOpenMatchKinds` and `getRecalledItemIds` read. */
 export const OPEN_MATCH_TABLES = ["recall_matches", "recall_answers"] as const;
 
-/** The tables that `getStockMatches` reads. */
-export const STOCK_MATCH_TABLES = [...OPEN_MATCH_TABLES, "recalls", "stock_items"] as const;
+/**
+ * The tables that `getStockMatches` depends on. A change to a matched recall is always followed by
+ * a check that rewrites its matches, so `recalls` is left out.
+ */
+export const STOCK_MATCH_TABLES = [...OPEN_MATCH_TABLES, "stock_items"] as const;
 
 export type MatchRecord = {
   itemId: string;
@@ -27,6 +31,12 @@ export type MatchRecord = {
   isEarlier: boolean;
   lots: RecallLot[];
 };
+
+const OPEN_MATCHES = `(
+  SELECT item_id, recall_id, kind
+  FROM recall_matches LEFT JOIN recall_answers USING (item_id, recall_id)
+  WHERE NOT is_earlier AND answer IS NOT 'not_my_lot'
+)`;
 
 /** Returns the strongest open match of each of the active items `itemIds` that has one. */
 export async function getOpenMatchKinds(
@@ -38,9 +48,7 @@ export async function getOpenMatchKinds(
     executor,
     z.object({ item_id: z.string(), kind: z.enum(MATCH_KINDS) }),
     `SELECT item_id, min(kind) AS kind
-     FROM recall_matches LEFT JOIN recall_answers USING (item_id, recall_id)
-     WHERE item_id IN ${JSON_LIST} AND NOT is_earlier AND answer IS NOT 'not_my_lot'
-     GROUP BY item_id`,
+     FROM ${OPEN_MATCHES} WHERE item_id IN ${JSON_LIST} GROUP BY item_id`,
     [JSON.stringify(itemIds)],
   );
   return new Map(rows.map((row) => [row.item_id, row.kind]));
@@ -52,6 +60,17 @@ export async function getRecalledItemIds(
   itemIds: readonly string[],
 ): Promise<Set<string>> {
   return new Set((await getOpenMatchKinds(executor, itemIds)).keys());
+}
+
+/** Returns the recalls that have an open match with an active item of `barcode`. */
+export function listOpenRecallIds(executor: Executor, barcode: string | null): Promise<string[]> {
+  return selectRows(
+    executor,
+    z.object({ recall_id: z.string() }).transform((row) => row.recall_id),
+    `SELECT recall_id FROM ${OPEN_MATCHES}
+     WHERE item_id IN (SELECT id FROM stock_items WHERE barcode = ? AND status = 'active')`,
+    [barcode],
+  );
 }
 
 /** Returns every match of active and recently consumed items, most urgent first. */
@@ -75,7 +94,7 @@ export async function getStockMatches(
      ORDER BY name_key, item_id`,
     [getRecentConsumptionStart(today).toISOString()],
   );
-  return matches.sort(compareByUrgency);
+  return sortStockMatches(matches);
 }
 
 /** Makes `matches` the only matches of `itemIds`. It writes nothing if there are none either way. */

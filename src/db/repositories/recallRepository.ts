@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { FeedRecall, Recall, StoredRecall } from "@domain/recalls/recall";
-import { buildRecallCriteria, listRecallKeys } from "@domain/recalls/recallMatcher";
+import { buildKeyedRecall } from "@domain/recalls/recallCriteria";
 import type { SyncWindow } from "@domain/recalls/recallSync";
 import type { RecallCategory } from "@domain/recalls/recallVocabulary";
 import { normalizeText } from "@domain/text/normalize";
@@ -64,13 +64,8 @@ export function findRecall(executor: Executor, recallId: string): Promise<Stored
   );
 }
 
-export async function countUnseenRecalls(executor: Executor): Promise<number> {
-  const row = await selectRow(
-    executor,
-    z.object({ recall_count: z.int() }),
-    "SELECT count(*) AS recall_count FROM recalls WHERE is_seen = 0",
-  );
-  return row?.recall_count ?? 0;
+export async function hasUnseenRecalls(executor: Executor): Promise<boolean> {
+  return (await executor.getAll("SELECT 1 FROM recalls WHERE is_seen = 0 LIMIT 1")).length > 0;
 }
 
 export async function markRecallSeen(executor: Executor, recallId: string): Promise<void> {
@@ -99,7 +94,7 @@ export async function saveRecalls(
   const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
   const entries = recalls
     .filter((recall) => recall.version >= (storedRowsById.get(recall.id)?.version ?? 0))
-    .map((recall) => ({ recall, criteria: buildRecallCriteria(recall) }));
+    .map((recall) => ({ recall, ...buildKeyedRecall(recall) }));
 
   const recallRows = entries.map(({ recall }) => {
     const storedRow = storedRowsById.get(recall.id);
@@ -128,8 +123,8 @@ export async function saveRecalls(
     lots: JSON.stringify(recall.lots),
     notice: JSON.stringify(recall.notice),
   }));
-  const keyRows = entries.flatMap(({ recall, criteria }) =>
-    listRecallKeys(criteria).map((key) => ({ lookup_key: key, recall_id: recall.id })),
+  const keyRows = entries.flatMap(({ recall, keys }) =>
+    keys.map((key) => ({ lookup_key: key, recall_id: recall.id })),
   );
 
   await insertRows(transaction, "recalls", recallRows, ["id"]);

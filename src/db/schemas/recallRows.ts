@@ -1,10 +1,8 @@
 import { z } from "zod";
 
-import { ALLERGEN_IDS, DATE_TYPES, STORAGE_LOCATIONS } from "@data/vocabulary";
-import { toCalendarDate } from "@domain/date/calendarDate";
+import { ALLERGEN_IDS, DATE_TYPES } from "@data/vocabulary";
 import type { FeedRecall, RecallLot, RecallNotice } from "@domain/recalls/recall";
-import { MATCH_ANSWERS, MATCH_KINDS, type StockMatch } from "@domain/recalls/recallMatch";
-import type { RecallCriteria } from "@domain/recalls/recallMatcher";
+import type { ProductAliases, RecallCriteria } from "@domain/recalls/recallCriteria";
 import type { RecallSyncState } from "@domain/recalls/recallSync";
 import {
   RECALL_CATEGORIES,
@@ -24,7 +22,7 @@ export const FEED_RECALL_COLUMNS = `recalls.id, recalls.version, recalls.publish
   recalls.category, recalls.title, recalls.brand, recalls.risks, recalls.allergen_ids,
   recalls.image_url, recalls.is_seen, recalls.missing_sync_count`;
 
-const feedColumnsSchema = z.object({
+export const feedColumnsSchema = z.object({
   id: z.string(),
   version: z.int(),
   published_at: z.string(),
@@ -38,7 +36,7 @@ const feedColumnsSchema = z.object({
   missing_sync_count: z.int(),
 });
 
-function toFeedRecall(row: z.infer<typeof feedColumnsSchema>): FeedRecall {
+export function toFeedRecall(row: z.infer<typeof feedColumnsSchema>): FeedRecall {
   return {
     id: row.id,
     version: row.version,
@@ -56,7 +54,7 @@ function toFeedRecall(row: z.infer<typeof feedColumnsSchema>): FeedRecall {
 
 export const feedRecallRowSchema = feedColumnsSchema.transform(toFeedRecall);
 
-const lotsColumnSchema = createJsonColumnSchema(
+export const lotsColumnSchema = createJsonColumnSchema(
   z.array(
     z.object({
       code: nullableTextSchema,
@@ -121,52 +119,22 @@ export const recallCandidateRowSchema = z
   })
   .transform((row) => ({ recallId: row.recall_id, keys: row.lookup_keys, criteria: row.criteria }));
 
-export const stockMatchRowSchema = feedColumnsSchema
-  .extend({
-    kind: z.enum(MATCH_KINDS),
-    is_earlier: booleanColumnSchema,
-    lots: lotsColumnSchema,
-    answer: z.enum(MATCH_ANSWERS).nullable(),
-    item_id: z.string(),
-    name: z.string(),
-    barcode: nullableTextSchema,
-    lot: nullableTextSchema,
-    location: z.enum(STORAGE_LOCATIONS),
-    expiry_date: nullableTextSchema,
-    is_date_estimated: booleanColumnSchema,
-    ended_at: nullableTextSchema,
+export const productAliasRowSchema = z
+  .object({
+    barcode: z.string(),
+    provider_values: createJsonColumnSchema(
+      z.tuple([nullableTextSchema, nullableTextSchema, textListSchema]),
+    ).nullable(),
+    corrected_name: nullableTextSchema,
+    corrected_brand: nullableTextSchema,
   })
-  .transform((row): StockMatch => ({
-    recall: toFeedRecall(row),
-    kind: row.kind,
-    isEarlier: row.is_earlier,
-    lots: row.lots,
-    answer: row.answer,
-    item: {
-      id: row.item_id,
-      name: row.name,
-      barcode: row.barcode,
-      lot: row.lot,
-      location: row.location,
-      expiryDate: row.expiry_date,
-      isDateEstimated: row.is_date_estimated,
-      consumedDate: row.ended_at === null ? null : toCalendarDate(new Date(row.ended_at)),
-    },
-  }));
-
-const matchKeyColumns = { item_id: z.string().min(1), recall_id: z.string().min(1) };
-
-export const recallAnswerRowSchema = z.object({
-  ...matchKeyColumns,
-  answer: z.enum(MATCH_ANSWERS),
-  coverage_keys: createJsonColumnSchema(textListSchema),
-});
-
-export const recallNotificationRowSchema = z.object({
-  ...matchKeyColumns,
-  recall_version: z.int().nonnegative(),
-  coverage_keys: createJsonColumnSchema(textListSchema),
-});
+  .transform((row): [string, ProductAliases] => {
+    const [name = null, frenchName = null, brands = []] = row.provider_values ?? [];
+    return [
+      row.barcode,
+      { names: [name, frenchName, row.corrected_name], brands: [...brands, row.corrected_brand] },
+    ];
+  });
 
 export const recallSyncStateRowSchema = z
   .object({

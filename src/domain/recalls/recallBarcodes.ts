@@ -29,14 +29,14 @@ export function findExactBarcode(code: string): string | null {
 }
 
 /**
- * Returns the leading digits of the barcodes that `code` may stand for: the item number of an
- * in-store code, whose price part varies, or the first 12 digits of an EAN-13 that is listed as a
- * case code, without its check digit or with a wrong one.
+ * Returns the leading digits of the barcodes that `code` may stand for: an in-store code, whole
+ * and without its price part, or the first 12 digits of an EAN-13 that is listed as a case code,
+ * without its check digit or with a wrong one.
  */
 export function listBarcodePrefixes(code: string): string[] {
   const barcode = normalizeListedCode(code);
   const prefixes = code.length === 12 ? [code] : [];
-  if (isInStoreBarcode(barcode)) prefixes.push(barcode.slice(0, IN_STORE_PREFIX_LENGTH));
+  if (isInStoreBarcode(barcode)) prefixes.push(getBarcodePrefix(barcode), barcode);
   else if (barcode.length === 14) prefixes.push(barcode.slice(1, 13));
   else if (barcode.length === 13 && !hasValidCheckDigit(barcode)) {
     prefixes.push(barcode.slice(0, 12));

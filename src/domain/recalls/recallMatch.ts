@@ -17,7 +17,13 @@ export type MatchAnswer = (typeof MATCH_ANSWERS)[number];
 const RECENT_CONSUMPTION_DAY_COUNT = 60;
 
 /** A product or stock item to check. `barcode` is normalized. */
-export type RecallSubject = { barcode: string | null; name: string | null; brand: string | null };
+export type RecallSubject = {
+  barcode: string | null;
+  name: string | null;
+  brand: string | null;
+  /** Notices are in French, so an item named in another language is also checked by this name. */
+  frenchName?: string | null;
+};
 
 /** A recall that concerns a product, whether or not it is in stock. */
 export type ProductRecall = { recall: FeedRecall; kind: MatchKind; isEarlier: boolean };
@@ -42,18 +48,28 @@ export type StockMatch = ProductRecall & {
   answer: MatchAnswer | null;
 };
 
-export type MatchStatus = "open" | "consumed" | "earlier" | "answered";
+export type StockCoverage = { itemCount: number; uncheckedCount: number };
 
-export function getMatchStatus({ answer, isEarlier, item }: StockMatch): MatchStatus {
+/** The sections of "Check my stock", most urgent first. */
+const MATCH_SECTIONS = ["barcode", "possible", "consumed", "earlier", "answered"] as const;
+export type MatchSection = (typeof MATCH_SECTIONS)[number];
+
+export function getMatchSection({ answer, isEarlier, item, kind }: StockMatch): MatchSection {
   if (answer !== null) return "answered";
   if (isEarlier) return "earlier";
-  return item.consumedDate === null ? "open" : "consumed";
+  return item.consumedDate === null ? kind : "consumed";
 }
 
 /** Whether the match notifies, and counts on Home and on the tab's badge. */
 export function needsAnswer(match: StockMatch): boolean {
-  const status = getMatchStatus(match);
-  return status === "open" || status === "consumed";
+  return match.answer === null && !match.isEarlier;
+}
+
+export function sortStockMatches(matches: readonly StockMatch[]): StockMatch[] {
+  const getRank = (match: StockMatch) => MATCH_SECTIONS.indexOf(getMatchSection(match));
+  return [...matches].sort(
+    (first, second) => getRank(first) - getRank(second) || compareByUrgency(first, second),
+  );
 }
 
 /** Open before earlier, then barcode before possible, then the newest. */
@@ -72,7 +88,7 @@ export function getRecentConsumptionStart(today: CalendarDate): Date {
 
 type Pack = { addedDate: CalendarDate; isInFreezer: boolean; expiryDate: CalendarDate | null };
 
-export function isDateInLot(date: CalendarDate, { startDate, endDate }: RecallLot): boolean {
+function isDateInLot(date: CalendarDate, { startDate, endDate }: RecallLot): boolean {
   const firstDate = startDate ?? endDate;
   const lastDate = endDate ?? startDate;
   return firstDate !== null && lastDate !== null && firstDate <= date && date <= lastDate;
@@ -101,4 +117,17 @@ export function hasWiderCoverage(
   previousKeys: readonly string[],
 ): boolean {
   return listCoverageKeys(match).some((key) => !previousKeys.includes(key));
+}
+
+/**
+ * Whether the notice lists the item's own lot or date. `null` proves nothing: lot text is free
+ * text, such as "all lots starting with 11".
+ */
+export function findListedDetail({ item, lots }: StockMatch): "lot" | "date" | null {
+  const ownLot = splitWords(item.lot ?? "").join(" ");
+  const isOwnLot = ({ lotText }: RecallLot) =>
+    ` ${splitWords(lotText ?? "").join(" ")} `.includes(` ${ownLot} `);
+  if (ownLot !== "" && lots.some(isOwnLot)) return "lot";
+  const ownDate = item.isDateEstimated ? null : item.expiryDate;
+  return ownDate !== null && lots.some((lot) => isDateInLot(ownDate, lot)) ? "date" : null;
 }

@@ -32,6 +32,10 @@ export function getRetentionStartDate(today: CalendarDate): CalendarDate {
   return toCalendarDate(subMonths(toLocalInstant(today), RETENTION_MONTH_COUNT));
 }
 
+export function getRecentStartDate(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, -RECENT_DAY_COUNT);
+}
+
 /** Newest first. */
 function splitIntoWindows(startDate: CalendarDate, endDate: CalendarDate): SyncWindow[] {
   if (endDate <= startDate) return [];
@@ -42,7 +46,7 @@ function splitIntoWindows(startDate: CalendarDate, endDate: CalendarDate): SyncW
 
 /** Covers `min(today − 45 days, lastSyncedAt − 30 days)` onwards, newest first. */
 export function listRecentWindows(lastSyncedAt: Date | null, today: CalendarDate): SyncWindow[] {
-  const recentDate = addCalendarDays(today, -RECENT_DAY_COUNT);
+  const recentDate = getRecentStartDate(today);
   const latestWindow = { startDate: recentDate, endDate: null };
   if (lastSyncedAt === null) return [latestWindow];
   const overlapDate = addCalendarDays(toCalendarDate(lastSyncedAt), -OVERLAP_DAY_COUNT);
@@ -76,6 +80,11 @@ export function isSyncDue(state: RecallSyncState, now: Date): boolean {
   return hasAgeOutside(state, now, SYNC_INTERVAL_MS);
 }
 
-export function isFeedStale(state: RecallSyncState, now: Date): boolean {
-  return hasAgeOutside(state, now, STALE_AGE_MS);
+/** The most serious reason why finding no recall proves less than usual, or `current`. */
+export type FeedStatus = "missing" | "stale" | "incomplete" | "current";
+
+export function getFeedStatus(state: RecallSyncState, now: Date): FeedStatus {
+  if (state.lastSyncedAt === null) return "missing";
+  if (hasAgeOutside(state, now, STALE_AGE_MS)) return "stale";
+  return getBackfillProgress(state, toCalendarDate(now)) < 1 ? "incomplete" : "current";
 }

@@ -5,20 +5,27 @@ const STOP_WORDS = new Set(
    and in of the with con del el las los y`.split(/\s+/),
 );
 
-/** Words of a title that describe the pack or the sale, not the product. */
+/** Words of a title that describe the pack, the sale or the range, not the product. */
 const PACK_WORDS = new Set(
   `g gr kg cl ml x bio organic aop aoc igp pot sachet barquette boite bouteille paquet lot piece
-   tranche vrac environ env vendu vendue rayon coupe traditionnel trad produit marque`.split(/\s+/),
+   tranche vrac environ env vendu vendue rayon coupe traditionnel trad produit marque
+   original classic classique saveur recette`.split(/\s+/),
 );
 
-/** Words that many unrelated brands share. They never identify one alone. */
-const GENERIC_BRAND_WORDS = new Set(
-  `sa sas sarl earl gaec scea ets gmbh co france marque bio maison ferme fromagerie laiterie
-   boucherie charcuterie traiteur laboratoire atelier vrac`.split(/\s+/),
+/** Legal forms and trade names, which unrelated brands share and shoppers leave out. */
+const COMPANY_WORDS = new Set(
+  `e sa sas sarl earl gaec scea ets gmbh co maison ferme fromagerie laiterie boucherie charcuterie
+   laboratoire produit`.split(/\s+/),
+);
+
+/** A retailer's name stands for all its ranges: "carrefour" for "carrefour le marché". */
+const RETAILERS = new Set(
+  listTerms(`aldi auchan biocoop carrefour casino cora franprix intermarche leclerc lidl metro
+    monoprix netto picard u`),
 );
 
 const PLACEHOLDER_BRAND =
-  /^(?:(?:produits? |marque )?(?:sans|aucune?|pas de|neutres?|neant|non|inconnue?|unknown|no brand|sin marca)\b|(?:n\/?a|nc|ras|sm|vrac|generique|marque blanche|x+|0)$|[^a-z0-9]*$)/;
+  /^(?:(?:produits? |marque )?(?:sans|aucune?|pas de|neutres?|neant|non|inconnue?|unknown|no brand|sin marca)\b|(?:n\/?a|nc|ras|sm|vrac|bio|generique|marque blanche|x+|0)$|[^a-z0-9]*$)/;
 const BRAND_SEPARATORS = /[/,;|()¤\n]| - | ou /;
 const STARTS_WITH_DIGIT = /^\d|^x\d/;
 
@@ -43,11 +50,20 @@ export function isProductTerm(term: string): boolean {
 }
 
 /** Splits a brand field into its real brands, each as its distinctive terms. */
-export function listBrands(brandText: string | null): string[][] {
-  if (brandText === null || isPlaceholderBrand(brandText)) return [];
+export function listBrands(brandText: string): string[][] {
+  if (isPlaceholderBrand(brandText)) return [];
   return brandText
     .split(BRAND_SEPARATORS)
     .filter((brand) => !isPlaceholderBrand(brand))
-    .map((brand) => listTerms(brand).filter((term) => !GENERIC_BRAND_WORDS.has(term)))
+    .map((brand) => listTerms(brand).filter((term) => !COMPANY_WORDS.has(term)))
     .filter((terms) => terms.length > 0);
+}
+
+export function isRetailer(term: string): boolean {
+  return RETAILERS.has(term);
+}
+
+/** Returns the retailer that a multi-word `brand` starts with. */
+export function findRetailer([firstTerm = "", ...otherTerms]: string[]): string | null {
+  return otherTerms.length > 0 && isRetailer(firstTerm) ? firstTerm : null;
 }

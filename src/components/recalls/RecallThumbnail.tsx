@@ -1,0 +1,53 @@
+import automobile from "@iconify-icons/fluent-emoji-flat/automobile";
+import babyBottle from "@iconify-icons/fluent-emoji-flat/baby-bottle";
+import electricPlug from "@iconify-icons/fluent-emoji-flat/electric-plug";
+import plate from "@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate";
+import house from "@iconify-icons/fluent-emoji-flat/house";
+import lotionBottle from "@iconify-icons/fluent-emoji-flat/lotion-bottle";
+import parcel from "@iconify-icons/fluent-emoji-flat/package";
+import soap from "@iconify-icons/fluent-emoji-flat/soap";
+import soccerBall from "@iconify-icons/fluent-emoji-flat/soccer-ball";
+import tShirt from "@iconify-icons/fluent-emoji-flat/t-shirt";
+import teddyBear from "@iconify-icons/fluent-emoji-flat/teddy-bear";
+
+import { isProviderUrl } from "@api/httpClient";
+import type { ColorName } from "@constants/theme";
+import type { RecallSummary } from "@domain/recalls/recall";
+import type { RecallCategory } from "@domain/recalls/recallVocabulary";
+
+import type { IllustrationSource } from "../media/Illustration";
+import { Thumbnail } from "../media/Thumbnail";
+
+const CATEGORY_ILLUSTRATIONS: Record<RecallCategory, IllustrationSource> = {
+  food: plate,
+  toys: teddyBear,
+  cosmetics: lotionBottle,
+  automotive: automobile,
+  children: babyBottle,
+  hygiene: soap,
+  home: house,
+  electrical: electricPlug,
+  clothing: tShirt,
+  sports: soccerBall,
+  other: parcel,
+};
+
+export function findRecallPhotoUrl({ imageUrl }: RecallSummary): string | null {
+  return imageUrl !== null && isProviderUrl(imageUrl) ? imageUrl : null;
+}
+
+function selectIllustration({ category }: RecallSummary): IllustrationSource {
+  return CATEGORY_ILLUSTRATIONS[category];
+}
+
+type RecallThumbnailProps = { recall: RecallSummary; size?: number; background?: ColorName };
+
+export function RecallThumbnail({ recall, ...props }: RecallThumbnailProps) {
+  return (
+    <Thumbnail
+      {...props}
+      illustration={selectIllustration(recall)}
+      photoUri={findRecallPhotoUrl(recall)}
+    />
+  );
+}

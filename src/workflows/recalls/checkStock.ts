@@ -1,0 +1,88 @@
+import type { Language } from "@data/vocabulary";
+import type { Executor } from "@db/Database";
+import { getProfile } from "@db/repositories/profileRepository";
+import { deleteOutdatedAnswers } from "@db/repositories/recallAnswerRepository";
+import {
+  dequeueItems,
+  getStockCoverage,
+  listItemsToCheck,
+  listQueuedItemIds,
+} from "@db/repositories/recallCheckRepository";
+import { findSubjectRecalls } from "@db/repositories/recallLookupRepository";
+import {
+  getStockMatches,
+  replaceMatches,
+  type MatchRecord,
+} from "@db/repositories/recallMatchRepository";
+import type { CheckedItem } from "@db/schemas/recallMatchRows";
+import { getFoodName, isFoodId } from "@domain/catalog/food";
+import { toCalendarDate, type CalendarDate } from "@domain/date/calendarDate";
+import {
+  isEarlierRecall,
+  type RecallSubject,
+  type StockCoverage,
+  type StockMatch,
+} from "@domain/recalls/recallMatch";
+
+import type { Session } from "../session";
+
+const BATCH_SIZE = 100;
+
+function toSubject(item: CheckedItem, language: Language): RecallSubject & { item: CheckedItem } {
+  const { barcode, name, brand, foodId } = item;
+  if (item.status === "consumed") return { item, barcode, name: null, brand: null };
+  const needsTranslation = language !== "fr" && barcode === null;
+  const frenchName =
+    needsTranslation && foodId !== null && isFoodId(foodId) ? getFoodName(foodId, "fr") : null;
+  return { item, barcode, name, brand, frenchName };
+}
+
+async function findMatches(executor: Executor, items: CheckedItem[]): Promise<MatchRecord[]> {
+  const { language } = await getProfile(executor);
+  const subjects = items.map((item) => toSubject(item, language));
+  const results = await findSubjectRecalls(executor, subjects);
+  return results.map(({ subject: { item }, recall, kind, lots }) => ({
+    itemId: item.id,
+    recallId: recall.id,
+    kind,
+    lots,
+    isEarlier: isEarlierRecall(lots, {
+      addedDate: toCalendarDate(new Date(item.addedAt)),
+      isInFreezer: item.location === "freezer",
+      expiryDate: item.expiryDate,
+    }),
+  }));
+}
+
+/** Returns the number of items taken from the queue. */
+async function checkNextBatch(transaction: Executor, today: CalendarDate): Promise<number> {
+  const itemIds = await listQueuedItemIds(transaction, BATCH_SIZE);
+  if (itemIds.length === 0) return 0;
+  const items = await listItemsToCheck(transaction, itemIds, today);
+  const matches = await findMatches(transaction, items);
+  await replaceMatches(transaction, itemIds, matches);
+  await deleteOutdatedAnswers(transaction, matches);
+  await dequeueItems(transaction, itemIds);
+  return itemIds.length;
+}
+
+/** Matches the queued items, in batches that yield. Concurrent calls share the queue. */
+export async function checkQueuedItems({ database, services, signal }: Session): Promise<void> {
+  const today = toCalendarDate(services.clock.getNow());
+  while (!signal.aborted) {
+    const itemCount = await database.runInTransaction((transaction) =>
+      checkNextBatch(transaction, today),
+    );
+    if (itemCount < BATCH_SIZE) return;
+    await services.clock.sleep(0);
+  }
+}
+
+export type StockCheck = StockCoverage & { matches: StockMatch[] };
+
+/** Finishes the pending checks first, so that an empty result is never ahead of the matcher. */
+export async function readStockCheck(session: Session, today: CalendarDate): Promise<StockCheck> {
+  await checkQueuedItems(session);
+  const matches = await getStockMatches(session.database, today);
+  return { matches, ...(await getStockCoverage(session.database)) };
+}

@@ -1,0 +1,40 @@
+import { fetchRecallRecords, RecallRequestError } from "@api/rappelConsoClient";
+import { recallIdSchema, recallRecordSchema } from "@api/validators/recallRecord";
+import { saveRecalls } from "@db/repositories/recallRepository";
+import type { CalendarDate } from "@domain/date/calendarDate";
+import type { SyncWindow } from "@domain/recalls/recallSync";
+
+import type { Session } from "../session";
+
+/** Validating and storing this many records stays well under 50 ms without a JIT. */
+const BATCH_SIZE = 16;
+
+/**
+ * Fetches `window` whole, then stores its valid records in batches that yield. Returns the id of
+ * every record received: one that is invalid is skipped, but it has not been withdrawn.
+ */
+export async function storeRecallWindow(
+  { database, services, signal }: Session,
+  window: SyncWindow,
+  unseenStartDate: CalendarDate,
+): Promise<string[]> {
+  const records = await fetchRecallRecords(services.http, window, signal);
+  const receivedIds: string[] = [];
+  let validCount = 0;
+  for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
+    await services.clock.sleep(0);
+    const batch = records.slice(offset, offset + BATCH_SIZE);
+    const recalls = batch.flatMap((record) => recallRecordSchema.safeParse(record).data ?? []);
+    await database.runInTransaction((transaction) =>
+      saveRecalls(transaction, recalls, unseenStartDate),
+    );
+    validCount += recalls.length;
+    receivedIds.push(
+      ...batch.flatMap((record) => recallIdSchema.safeParse(record).data?.numero_fiche ?? []),
+    );
+  }
+  if (records.length > 1 && validCount === 0) {
+    throw new RecallRequestError(`None of the ${records.length} records received is valid`);
+  }
+  return receivedIds;
+}
