@@ -1,3 +1,24 @@
+import { loadRecipeCollection } from "@data/recipes/loadRecipeCollection";
+import type { DictionaryEntry } from "@data/recipes/recipeDefinition";
+
 import type { Translator } from "./Translator";
 
-export const dictionaryTranslator: Translator = { translate: async (texts) => texts };
+let dictionary: Map<string, DictionaryEntry> | undefined;
+
+async function buildDictionary(): Promise<Map<string, DictionaryEntry>> {
+  const definitions = Object.values(await loadRecipeCollection()).flat();
+  const entries = definitions.flatMap(({ title, steps }) => [title, ...steps]);
+  return new Map(entries.map((entry) => [entry.en, entry]));
+}
+
+/** Looks up whole titles and steps by their English text. */
+export const dictionaryTranslator: Translator = {
+  async translate(texts, language) {
+    const entries = (dictionary ??= await buildDictionary());
+    return texts.map((text) => {
+      const entry = entries.get(text);
+      if (!entry) throw new Error(`The dictionary has no entry for text "${text}"`);
+      return entry[language];
+    });
+  },
+};

@@ -1,0 +1,211 @@
+import type { RecipeDefinition } from "../recipeDefinition";
+
+export const CHICKEN_DISHES: RecipeDefinition[] = [
+  {
+    id: 81,
+    title: {
+      en: "Roast chicken with potatoes",
+      fr: "Poulet rôti aux pommes de terre",
+      es: "Pollo asado con patatas",
+    },
+    illustration: "poultry",
+    servings: 4,
+    scalesByBatch: true,
+    minutes: 105,
+    ingredients: [
+      ["whole_chicken", 1500, "g"],
+      ["potato", 900, "g"],
+      ["lemon", 1, "pcs"],
+      ["garlic", 6, "clove"],
+      ["thyme", 4, "sprig"],
+      ["olive_oil", 3, "tbsp"],
+      ["salt"],
+      ["black_pepper"],
+    ],
+    steps: [
+      {
+        en: "Heat the oven to 200 °C. Cut the scrubbed potatoes into chunks and toss them in a roasting tin with the unpeeled garlic, half the oil and some salt.",
+        fr: "Préchauffez le four à 200 °C. Coupez les pommes de terre brossées en morceaux et mélangez-les dans un plat avec l’ail en chemise, la moitié de l’huile et du sel.",
+        es: "Precalienta el horno a 200 °C. Trocea las patatas bien lavadas y mézclalas en una fuente con los ajos sin pelar, la mitad del aceite y sal.",
+      },
+      {
+        en: "Put the halved lemon and the thyme inside the chicken. Rub it with the remaining oil, salt and pepper and set it among the potatoes.",
+        fr: "Glissez le citron coupé en deux et le thym dans le poulet. Frottez-le avec le reste d’huile, du sel et du poivre, et posez-le parmi les pommes de terre.",
+        es: "Mete el limón partido y el tomillo dentro del pollo. Úntalo con el resto del aceite, salpimiéntalo y colócalo entre las patatas.",
+      },
+      {
+        en: "Roast for about 80 minutes, basting and turning the potatoes halfway, until the thickest part of the thigh is 74 °C and the juices run clear.",
+        fr: "Enfournez environ 80 minutes, en arrosant et en retournant les pommes de terre à mi-cuisson, jusqu’à ce que le cœur de la cuisse atteigne 74 °C et que le jus soit clair.",
+        es: "Asa unos 80 minutos, regándolo y volteando las patatas a media cocción, hasta que la parte más gruesa del muslo alcance 74 °C y el jugo salga claro.",
+      },
+      {
+        en: "Rest for 10 minutes before carving, and serve with the juices from the tin.",
+        fr: "Laissez reposer 10 minutes avant de découper et servez avec le jus du plat.",
+        es: "Deja reposar 10 minutos antes de trinchar y sirve con el jugo de la fuente.",
+      },
+    ],
+  },
+  {
+    id: 82,
+    title: { en: "Basque chicken", fr: "Poulet basquaise", es: "Pollo a la vasca con pimientos" },
+    illustration: "stew",
+    servings: 4,
+    minutes: 65,
+    ingredients: [
+      ["chicken_thigh", 900, "g"],
+      ["bell_pepper", 3, "pcs"],
+      ["tomato", 4, "pcs"],
+      ["onion", 1, "pcs"],
+      ["garlic", 2, "clove"],
+      ["white_wine", 100, "ml"],
+      ["paprika", 1, "tsp"],
+      ["olive_oil", 2, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Slice the onion, garlic and deseeded peppers, and chop the tomatoes.",
+        fr: "Émincez l’oignon, l’ail et les poivrons épépinés, puis concassez les tomates.",
+        es: "Corta en tiras la cebolla, el ajo y los pimientos sin semillas, y trocea los tomates.",
+      },
+      {
+        en: "Salt the chicken and brown it in the oil in a casserole over medium-high heat for 5 minutes a side. Lift it out.",
+        fr: "Salez le poulet et faites-le dorer dans l’huile, en cocotte, 5 minutes par face à feu assez vif. Retirez-le.",
+        es: "Sala el pollo y dóralo con el aceite en una cazuela a fuego medio-alto, 5 minutos por lado. Sácalo.",
+      },
+      {
+        en: "Soften the onion, peppers and garlic in the same fat for 8 minutes. Add the wine, tomatoes and paprika.",
+        fr: "Faites fondre l’oignon, les poivrons et l’ail 8 minutes dans la même cocotte. Ajoutez le vin, les tomates et le paprika.",
+        es: "Pocha la cebolla, los pimientos y el ajo en la misma grasa 8 minutos. Añade el vino, los tomates y el pimentón.",
+      },
+      {
+        en: "Return the chicken, cover and simmer for 35 minutes, until it is 74 °C near the bone and no longer pink.",
+        fr: "Remettez le poulet, couvrez et laissez mijoter 35 minutes, jusqu’à ce qu’il atteigne 74 °C près de l’os et ne soit plus rosé.",
+        es: "Devuelve el pollo, tapa y guisa 35 minutos, hasta que alcance 74 °C junto al hueso y no esté rosado.",
+      },
+    ],
+  },
+  {
+    id: 83,
+    title: {
+      en: "Spanish garlic chicken",
+      fr: "Poulet à l’ail à l’espagnole",
+      es: "Pollo al ajillo",
+    },
+    illustration: "poultry",
+    servings: 4,
+    minutes: 45,
+    ingredients: [
+      ["chicken_thigh", 1000, "g"],
+      ["garlic", 10, "clove"],
+      ["white_wine", 150, "ml"],
+      ["parsley", 10, "g"],
+      ["bay_leaf", 1, "pcs"],
+      ["olive_oil", 4, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Crush the unpeeled garlic lightly and fry it in the oil over medium heat for 3 minutes, until golden. Lift it out.",
+        fr: "Écrasez légèrement l’ail en chemise et faites-le dorer dans l’huile 3 minutes à feu moyen. Retirez-le.",
+        es: "Aplasta un poco los ajos sin pelar y dóralos en el aceite 3 minutos a fuego medio. Retíralos.",
+      },
+      {
+        en: "Salt the chicken and fry it in the same oil for 15 minutes, turning, until deeply browned.",
+        fr: "Salez le poulet et faites-le bien dorer dans la même huile 15 minutes, en le retournant.",
+        es: "Sala el pollo y fríelo en el mismo aceite 15 minutos, dándole vueltas, hasta que esté bien dorado.",
+      },
+      {
+        en: "Add the garlic, bay and wine. Simmer half covered for 20 minutes, until the chicken is 74 °C near the bone and no longer pink, then sprinkle with the chopped parsley.",
+        fr: "Ajoutez l’ail, le laurier et le vin. Laissez mijoter 20 minutes à demi couvert, jusqu’à ce que le poulet atteigne 74 °C près de l’os et ne soit plus rosé, puis parsemez de persil haché.",
+        es: "Añade los ajos, el laurel y el vino. Cuece 20 minutos a medio tapar, hasta que el pollo alcance 74 °C junto al hueso y no esté rosado, y espolvorea con el perejil picado.",
+      },
+    ],
+  },
+  {
+    id: 84,
+    title: {
+      en: "Chicken curry with yogurt",
+      fr: "Curry de poulet au yaourt",
+      es: "Pollo al curry con yogur",
+    },
+    illustration: "curry",
+    servings: 4,
+    minutes: 40,
+    ingredients: [
+      ["chicken_breast", 600, "g"],
+      ["yogurt", 200, "g"],
+      ["rice", 280, "g"],
+      ["onion", 2, "pcs"],
+      ["garlic", 2, "clove"],
+      ["ginger", 20, "g"],
+      ["canned_tomatoes", 400, "g"],
+      ["curry_powder", 2, "tbsp"],
+      ["vegetable_oil", 2, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Fry the sliced onions in the oil over medium heat for 10 minutes, until golden. Stir in the grated garlic and ginger and the curry powder for 1 minute.",
+        fr: "Faites dorer les oignons émincés dans l’huile 10 minutes à feu moyen. Ajoutez l’ail et le gingembre râpés et le curry, puis remuez 1 minute.",
+        es: "Dora las cebollas en juliana en el aceite 10 minutos a fuego medio. Añade el ajo y el jengibre rallados y el curry, y remueve 1 minuto.",
+      },
+      {
+        en: "Cut the chicken into 3 cm pieces and turn them in the spices for 3 minutes. Add the tomatoes and some salt.",
+        fr: "Coupez le poulet en morceaux de 3 cm et enrobez-les d’épices pendant 3 minutes. Ajoutez les tomates et du sel.",
+        es: "Corta el pollo en trozos de 3 cm y rehógalos con las especias 3 minutos. Añade el tomate y sal.",
+      },
+      {
+        en: "Simmer for 15 minutes, until the chicken is 74 °C inside and no longer pink. Meanwhile, boil the rice as the pack says.",
+        fr: "Laissez mijoter 15 minutes, jusqu’à ce que le poulet atteigne 74 °C à cœur et ne soit plus rosé. Pendant ce temps, faites cuire le riz comme indiqué sur le paquet.",
+        es: "Cuece 15 minutos, hasta que el pollo alcance 74 °C por dentro y no esté rosado. Mientras, cuece el arroz según el paquete.",
+      },
+      {
+        en: "Stir in the yogurt off the heat, so that it does not split, and serve with the rice.",
+        fr: "Incorporez le yaourt hors du feu pour qu’il ne tranche pas, et servez avec le riz.",
+        es: "Incorpora el yogur fuera del fuego para que no se corte y sirve con el arroz.",
+      },
+    ],
+  },
+  {
+    id: 85,
+    title: { en: "Chicken fajitas", fr: "Fajitas au poulet", es: "Fajitas de pollo" },
+    illustration: "wrap",
+    servings: 4,
+    minutes: 30,
+    ingredients: [
+      ["chicken_breast", 500, "g"],
+      ["bell_pepper", 2, "pcs"],
+      ["wheat_tortilla", 8, "pcs"],
+      ["red_onion", 1, "pcs"],
+      ["avocado", 1, "pcs"],
+      ["lime", 1, "pcs"],
+      ["paprika", 2, "tsp"],
+      ["cumin", 1, "tsp"],
+      ["vegetable_oil", 2, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Slice the deseeded peppers and the onion. Mash the avocado with half the lime juice and some salt.",
+        fr: "Émincez les poivrons épépinés et l’oignon. Écrasez l’avocat avec la moitié du jus de citron vert et du sel.",
+        es: "Corta en tiras los pimientos sin semillas y la cebolla. Chafa el aguacate con la mitad del zumo de lima y sal.",
+      },
+      {
+        en: "Cut the chicken into strips and coat them in the paprika, cumin, oil and some salt.",
+        fr: "Coupez le poulet en lanières et enrobez-les de paprika, de cumin, d’huile et de sel.",
+        es: "Corta el pollo en tiras y adóbalas con el pimentón, el comino, el aceite y sal.",
+      },
+      {
+        en: "Fry over high heat for 4 minutes, add the vegetables and cook for 6 minutes more, until the chicken is 74 °C inside and no longer pink. Add the remaining lime juice.",
+        fr: "Saisissez-les 4 minutes à feu vif, ajoutez les légumes et poursuivez 6 minutes, jusqu’à ce que le poulet atteigne 74 °C à cœur et ne soit plus rosé. Versez le reste du jus.",
+        es: "Saltéalas 4 minutos a fuego fuerte, añade las verduras y sigue 6 minutos más, hasta que el pollo alcance 74 °C por dentro y no esté rosado. Riega con el resto del zumo.",
+      },
+      {
+        en: "Warm the tortillas in a dry pan and roll them around the chicken and avocado.",
+        fr: "Réchauffez les tortillas à sec dans une poêle, garnissez-les de poulet et d’avocat et roulez-les.",
+        es: "Calienta las tortillas en una sartén sin aceite, rellénalas con el pollo y el aguacate y enróllalas.",
+      },
+    ],
+  },
+];

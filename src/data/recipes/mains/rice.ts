@@ -1,0 +1,208 @@
+import type { RecipeDefinition } from "../recipeDefinition";
+
+export const RICE_DISHES: RecipeDefinition[] = [
+  {
+    id: 76,
+    title: {
+      en: "Asparagus and pea risotto",
+      fr: "Risotto aux asperges et aux petits pois",
+      es: "Risotto de espárragos y guisantes",
+    },
+    illustration: "rice",
+    servings: 4,
+    minutes: 35,
+    ingredients: [
+      ["asparagus", 400, "g"],
+      ["peas", 150, "g"],
+      ["risotto_rice", 320, "g"],
+      ["shallot", 2, "pcs"],
+      ["parmesan", 60, "g"],
+      ["butter", 50, "g"],
+      ["vegetable_stock", 1200, "ml"],
+    ],
+    steps: [
+      {
+        en: "Keep the stock simmering in a small pan. Trim the asparagus, slice the stalks and set the tips aside.",
+        fr: "Gardez le bouillon frémissant dans une casserole. Parez les asperges, émincez les tiges et réservez les pointes.",
+        es: "Mantén el caldo caliente en un cazo. Limpia los espárragos, corta los tallos en rodajas y reserva las puntas.",
+      },
+      {
+        en: "Soften the chopped shallots in half the butter over medium heat for 3 minutes. Stir in the rice and stalks for 2 minutes.",
+        fr: "Faites fondre les échalotes ciselées dans la moitié du beurre 3 minutes à feu moyen. Ajoutez le riz et les tiges et remuez 2 minutes.",
+        es: "Pocha las chalotas picadas en la mitad de la mantequilla 3 minutos a fuego medio. Añade el arroz y los tallos y rehoga 2 minutos.",
+      },
+      {
+        en: "Add the stock a ladle at a time, stirring until each is absorbed, for about 18 minutes. Add the tips and peas for the last 5.",
+        fr: "Versez le bouillon louche par louche, en remuant jusqu’à absorption, pendant environ 18 minutes. Ajoutez les pointes et les petits pois pour les 5 dernières.",
+        es: "Ve añadiendo el caldo cucharón a cucharón, removiendo hasta que se absorba, durante unos 18 minutos. Echa las puntas y los guisantes en los últimos 5.",
+      },
+      {
+        en: "When the rice is tender, beat in the grated Parmesan and remaining butter off the heat.",
+        fr: "Quand le riz est tendre, incorporez vivement hors du feu le parmesan râpé et le reste du beurre.",
+        es: "Cuando el arroz esté hecho, incorpora fuera del fuego el parmesano rallado y el resto de la mantequilla.",
+      },
+    ],
+  },
+  {
+    id: 77,
+    title: { en: "Vegetable paella", fr: "Paella aux légumes", es: "Paella de verduras" },
+    illustration: "paella",
+    servings: 4,
+    minutes: 50,
+    ingredients: [
+      ["bell_pepper", 1, "pcs"],
+      ["green_beans", 200, "g"],
+      ["mushroom", 200, "g"],
+      ["risotto_rice", 320, "g"],
+      ["tomato", 2, "pcs"],
+      ["garlic", 2, "clove"],
+      ["paprika", 1, "tsp"],
+      ["saffron", 1, "pinch"],
+      ["water", 1000, "ml"],
+      ["olive_oil", 4, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Cut the deseeded pepper, beans and mushrooms into bite-sized pieces. Brown them in the oil in a very wide pan over medium-high heat for 8 minutes.",
+        fr: "Coupez en morceaux le poivron épépiné, les haricots et les champignons. Faites-les dorer dans l’huile 8 minutes à feu assez vif dans une très grande poêle.",
+        es: "Trocea el pimiento sin semillas, las judías y los champiñones. Dóralos con el aceite en una paellera 8 minutos a fuego medio-alto.",
+      },
+      {
+        en: "Add the chopped garlic, paprika and grated tomatoes and fry for 4 minutes. Pour in the water, add the saffron and some salt, and simmer for 5 minutes.",
+        fr: "Ajoutez l’ail haché, le paprika et les tomates râpées, et faites revenir 4 minutes. Versez l’eau, ajoutez le safran et du sel, puis laissez frémir 5 minutes.",
+        es: "Añade el ajo picado, el pimentón y los tomates rallados y sofríe 4 minutos. Vierte el agua, agrega el azafrán y sal y cuece 5 minutos.",
+      },
+      {
+        en: "Spread the rice evenly and do not stir again. Boil for 8 minutes, then cook over low heat for 10, until the liquid is absorbed.",
+        fr: "Répartissez le riz et ne remuez plus. Laissez bouillir 8 minutes, puis 10 minutes à feu doux, jusqu’à absorption du liquide.",
+        es: "Reparte el arroz y no lo remuevas más. Cuece 8 minutos a fuego vivo y 10 a fuego suave, hasta que absorba el caldo.",
+      },
+      {
+        en: "Cover with a clean cloth and rest off the heat for 5 minutes.",
+        fr: "Couvrez d’un torchon propre et laissez reposer 5 minutes hors du feu.",
+        es: "Tapa con un paño limpio y deja reposar 5 minutos fuera del fuego.",
+      },
+    ],
+  },
+  {
+    id: 78,
+    title: { en: "Seafood paella", fr: "Paella aux fruits de mer", es: "Paella de marisco" },
+    illustration: "paella",
+    servings: 4,
+    minutes: 55,
+    ingredients: [
+      ["prawns", 300, "g"],
+      ["mussels", 500, "g"],
+      ["squid", 300, "g"],
+      ["risotto_rice", 320, "g"],
+      ["tomato", 2, "pcs"],
+      ["garlic", 2, "clove"],
+      ["paprika", 1, "tsp"],
+      ["saffron", 1, "pinch"],
+      ["water", 900, "ml"],
+      ["olive_oil", 4, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Scrub the mussels and discard any that are cracked or stay open when tapped. Steam them in a covered pan with the water for 4 minutes, discard any still shut and strain the broth.",
+        fr: "Grattez les moules et jetez celles qui sont cassées ou ne se referment pas. Faites-les ouvrir 4 minutes à couvert avec l’eau, jetez celles qui restent fermées et filtrez le bouillon.",
+        es: "Limpia los mejillones y desecha los rotos o los que no se cierren al tocarlos. Ábrelos con el agua en una olla tapada durante 4 minutos, tira los que sigan cerrados y cuela el caldo.",
+      },
+      {
+        en: "Fry the cleaned, sliced squid in the oil in a very wide pan for 4 minutes. Add the chopped garlic, paprika and grated tomatoes for 4 minutes more.",
+        fr: "Faites revenir les calamars nettoyés et émincés dans l’huile 4 minutes dans une très grande poêle. Ajoutez l’ail haché, le paprika et les tomates râpées pour 4 minutes de plus.",
+        es: "Sofríe el calamar limpio y troceado con el aceite en una paellera 4 minutos. Añade el ajo picado, el pimentón y los tomates rallados y sigue 4 minutos más.",
+      },
+      {
+        en: "Stir in the rice, then the hot broth, saffron and a little salt. Simmer without stirring for 12 minutes.",
+        fr: "Ajoutez le riz, puis le bouillon chaud, le safran et un peu de sel. Laissez cuire 12 minutes sans remuer.",
+        es: "Rehoga el arroz y añade el caldo caliente, el azafrán y un poco de sal. Cuece 12 minutos sin remover.",
+      },
+      {
+        en: "Press in the prawns and cook for 6 minutes, until they are opaque and the rice is dry. Add the mussels, cover and rest for 5 minutes.",
+        fr: "Enfoncez les crevettes dans le riz et poursuivez 6 minutes, jusqu’à ce qu’elles soient opaques et le liquide absorbé. Ajoutez les moules, couvrez et laissez reposer 5 minutes.",
+        es: "Hunde las gambas en el arroz y cuece 6 minutos, hasta que estén opacas y el arroz, seco. Coloca los mejillones, tapa y deja reposar 5 minutos.",
+      },
+    ],
+  },
+  {
+    id: 79,
+    title: { en: "Egg-fried rice with ham", fr: "Riz cantonais", es: "Arroz tres delicias" },
+    illustration: "rice",
+    servings: 2,
+    minutes: 30,
+    ingredients: [
+      ["egg", 2, "pcs"],
+      ["ham", 2, "slice"],
+      ["rice", 150, "g"],
+      ["peas", 100, "g"],
+      ["carrot", 80, "g"],
+      ["spring_onion", 2, "pcs"],
+      ["soy_sauce", 1, "tbsp"],
+      ["vegetable_oil", 2, "tbsp"],
+    ],
+    steps: [
+      {
+        en: "Boil the rice as the pack says, adding the finely diced carrot and the peas for the last 5 minutes. Drain and spread out to steam dry for 5 minutes.",
+        fr: "Faites cuire le riz comme indiqué sur le paquet, en ajoutant la carotte en petits dés et les petits pois pour les 5 dernières minutes. Égouttez, étalez et laissez sécher 5 minutes.",
+        es: "Cuece el arroz según el paquete y añade la zanahoria en daditos y los guisantes en los últimos 5 minutos. Escurre, extiende y deja secar 5 minutos.",
+      },
+      {
+        en: "Scramble the beaten eggs in half the oil in a large pan until set, then push them to one side.",
+        fr: "Brouillez les œufs battus dans la moitié de l’huile, dans une grande poêle, jusqu’à ce qu’ils soient pris, puis poussez-les sur le côté.",
+        es: "Cuaja los huevos batidos con la mitad del aceite en una sartén grande, removiendo, y apártalos a un lado.",
+      },
+      {
+        en: "Add the remaining oil, the rice, diced ham and sliced spring onions. Toss over high heat for 4 minutes, until steaming hot, and stir in the soy sauce.",
+        fr: "Ajoutez le reste d’huile, le riz, le jambon en dés et les oignons nouveaux émincés. Faites sauter 4 minutes à feu vif, jusqu’à ce que tout soit brûlant, et versez la sauce soja.",
+        es: "Añade el resto del aceite, el arroz, el jamón en dados y las cebolletas picadas. Saltea 4 minutos a fuego fuerte, hasta que esté muy caliente, y agrega la salsa de soja.",
+      },
+    ],
+  },
+  {
+    id: 80,
+    title: {
+      en: "Roast sweet potato and quinoa bowl",
+      fr: "Bol de quinoa et patate douce rôtie",
+      es: "Bol de quinoa con boniato asado",
+    },
+    illustration: "salad",
+    servings: 2,
+    minutes: 40,
+    ingredients: [
+      ["sweet_potato", 400, "g"],
+      ["avocado", 1, "pcs"],
+      ["quinoa", 120, "g"],
+      ["red_cabbage", 120, "g"],
+      ["tahini", 2, "tbsp"],
+      ["lemon", 0.5, "pcs"],
+      ["cumin", 1, "tsp"],
+      ["olive_oil", 2, "tbsp"],
+      ["salt"],
+    ],
+    steps: [
+      {
+        en: "Heat the oven to 210 °C. Peel and cube the sweet potato, toss with the oil, cumin and some salt and roast for 25 minutes.",
+        fr: "Préchauffez le four à 210 °C. Épluchez la patate douce, coupez-la en cubes, enrobez-la d’huile, de cumin et de sel et enfournez 25 minutes.",
+        es: "Precalienta el horno a 210 °C. Pela el boniato, córtalo en dados, mézclalo con el aceite, el comino y sal y ásalo 25 minutos.",
+      },
+      {
+        en: "Meanwhile, rinse the quinoa, boil it for 12 minutes and drain it well.",
+        fr: "Pendant ce temps, rincez le quinoa, faites-le cuire 12 minutes à l’eau bouillante et égouttez-le bien.",
+        es: "Mientras, lava la quinoa, cuécela 12 minutos y escúrrela bien.",
+      },
+      {
+        en: "Stir the tahini with the lemon juice, some salt and enough cold water to make it pourable.",
+        fr: "Délayez le tahini avec le jus de citron, du sel et assez d’eau froide pour obtenir une sauce fluide.",
+        es: "Mezcla el tahini con el zumo de limón, sal y el agua fría necesaria para que quede fluido.",
+      },
+      {
+        en: "Fill bowls with the quinoa, sweet potato, shredded cabbage and sliced avocado, and pour the sauce over them.",
+        fr: "Garnissez des bols de quinoa, de patate douce, de chou émincé et d’avocat en lamelles, puis nappez de sauce.",
+        es: "Reparte en boles la quinoa, el boniato, la lombarda en tiras y el aguacate en láminas, y riega con la salsa.",
+      },
+    ],
+  },
+];
