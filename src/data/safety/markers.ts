@@ -4,25 +4,27 @@ import type { PhraseLists } from "./TermSet";
 export const MARKERS = {
   /** Opens a "may contain" clause. */
   traceStart: {
-    en: `may|might|can|could contain|contains|include|contian, may|might|can also contain, maycontain,
-      may have, trace, contain|contains trace, possible, cross contact|contamination, contact with,
-      facility|factory|plant|bakery|kitchen|site|environment|line|premises that|which|where,
-      facility|factory|equipment|line|environment handling|processing|using|with, equipment that|as,
-      shared|same equipment|line|facility, also process|processes|handle|use,
+    en: `may|might|can|could contain|contains|include|contian, may|might|can also contain,
+      maycontain, may be present, trace, contain|contains trace, possible,
+      cross contact|contamination, contact with,
+      facility|factory|plant|place|workshop|bakery|kitchen|site|environment|premises that|which|where,
+      facility|factory|equipment|line|environment handling|processing|using|with,
+      equipment that|as, shared|same equipment|line|facility, also process|processes|handle|use,
       not suitable for, unsuitable for, cannot guarantee`,
     fr: `peut|peux|peu|peuvent|pourrait|pouvant contenir|contient|conterir|renfermer, peutcontenir,
-      peut|peuvent également|aussi|éventuellement contenir, susceptible de contenir, contient des trace,
-      présence possible|éventuelle|fortuite|accidentelle, éventuelle, atelier, contact avec,
-      usine|établissement|ligne|site|lieu|installation|environnement qui|où|utilisant|traitant|manipulant,
+      peut|peuvent également|aussi|éventuellement contenir, susceptible de contenir,
+      contient des trace, présence possible|éventuelle|fortuite|accidentelle, éventuelle,
+      contact avec, utilise aussi|également, dans un atelier,
+      atelier|usine|équipement|établissement|ligne|site|lieu|installation|environnement qui|où|utilisant|traitant|manipulant,
       ne convient pas aux`,
-    es: `puede|pueden|pued|podría contener|tener|conterer, puedecontener, puede también contener, traza,
-      contiene traza, posible presencia, contacto con, no apto para,
+    es: `puede|pueden|pued|podría contener|tener|conterer, puedecontener, puede también contener,
+      traza, contiene traza, posible presencia, contacto con, no apto para,
       fábrica|planta|línea|instalación|instalaciones|equipo|obrador|establecimiento que|donde,
       fábrica|planta|línea|instalación|instalaciones|equipo en la|el que`,
-    other: `kann, spuren, può contenere, tracce, pode conter, vestígio, pot contenir, kan sporen,
-      sporen, kan bevatten|innehålla|inneholde|indeholde, spår av, spor av|af, może zawierać,
-      může|môže obsahovat, stopy, może, poate conține, može sadržavati, saattaa sisältää, nyomokban,
-      может содержать, може да съдържа, อาจมี, עלול להכיל`,
+    other: `kann, spuren, può contenere, tracce, pode conter, vestígio, pot contenir, kan, sporen,
+      spår av, spor av|af, może zawierać, může|môže obsahovat, stopy, tragovi, poate conține,
+      može sadržavati, saattaa sisältää, nyomokban, может содержать, може да съдържа, อาจมี,
+      עלול להכיל`,
   },
   /** Ends a "may contain" clause: what follows is an ingredient. */
   ingredientsStart: {
@@ -68,8 +70,8 @@ export const MARKERS = {
   },
   /** Holds a marker without being one. */
   lookAlike: {
-    en: `free range|run|flow|flowing|fatty|amino|roaming, trace mineral|element|metal,
-      non vegan, not vegan`,
+    en: `free range|run|flow|flowing|fatty|amino|roaming, trace mineral|element|metal, non vegan,
+      not vegan`,
     fr: "faux filet, élément trace",
     es: "elemento traza",
   },
@@ -78,8 +80,8 @@ export const MARKERS = {
 export type MarkerKind = keyof typeof MARKERS;
 
 /** Words that may stand between a marker and its term. */
-export const LINKING_WORDS = `a, à, added, ajouté, al, any, au, d, de, del, des, du, el, l, la, le, of,
-  the, trace, traza`;
+export const LINKING_WORDS = `a, à, added, ajouté, al, any, au, d, de, del, des, du, el, l, la, le,
+  of, the, trace, traza`;
 
 /** Conjunctions that carry any negation on to the next term. */
 export const ALTERNATIVE_CONJUNCTIONS = "or, nor, ou, ni, o, u, oder";
@@ -88,5 +90,9 @@ export const ALTERNATIVE_CONJUNCTIONS = "or, nor, ou, ni, o, u, oder";
 export const ADDITIVE_CONJUNCTIONS = "and, et, y, e, und";
 
 /** Common ingredient words that also occur in a "may contain" list, and so do not end it. */
-export const TRACE_CLAUSE_WORDS = `cereal, coconut, dioxide, fruit, grain, protein, seed, céréale, coco,
-  graine, sec, grano, semilla`;
+export const TRACE_CLAUSE_WORDS = `cereal, coconut, dioxide, fruit, grain, protein, seed, céréale,
+  coco, graine, sec, grano, semilla`;
+
+/** Words that show that a list of ingredients has resumed, even after "May contain" began a sentence. */
+export const STAPLE_WORDS = `flour, powder, salt, sugar, water, eau, farine, poudre, sel, sucre,
+  agua, azúcar, harina, polvo, sal`;

@@ -1,4 +1,4 @@
-import type { DietaryLabel } from "@data/safety/substances";
+import type { DietaryLabel, Substance } from "@data/safety/substances";
 import { LANGUAGES, type Language } from "@data/vocabulary";
 
 import { mergeFindings, toFindings } from "./findings";
@@ -12,7 +12,7 @@ import {
 } from "./providerFindings";
 import { findMentions, type Mention } from "./text/findMentions";
 import { parseText } from "./text/parseText";
-import { isNutritionTable, isReadable } from "./text/readability";
+import { isOtherContent, isReadable } from "./text/readability";
 import type { ProductFacts } from "../product/productFacts";
 
 /** Increment when a rule or a term changes, so that stored analyses are recomputed. */
@@ -20,7 +20,13 @@ export const ANALYZER_VERSION = 1;
 
 export const MAX_INGREDIENTS_LENGTH = 20_000;
 
-type TextAnalysis = { findings: Finding[]; isReadable: boolean; isNutritionTable: boolean };
+type TextAnalysis = {
+  findings: Finding[];
+  /** The substances that the text has any word for, even a negated one or a look-alike. */
+  namedSubstances: Set<Substance>;
+  isReadable: boolean;
+  isOtherContent: boolean;
+};
 
 /** The bread of a product labelled gluten-free is not ordinary bread. */
 function isExcludedByLabel({ substance, isPreparation }: Mention, labels: DietaryLabel[]): boolean {
@@ -36,8 +42,9 @@ function analyzeText(text: string, labels: DietaryLabel[]): TextAnalysis {
   const mentions = findMentions(parsedText).filter((item) => !isExcludedByLabel(item, labels));
   return {
     findings: mergeFindings(toFindings(text, mentions)),
+    namedSubstances: new Set(parsedText.terms.map(({ substance }) => substance)),
     isReadable: isReadable(parsedText),
-    isNutritionTable: isNutritionTable(parsedText),
+    isOtherContent: isOtherContent(parsedText),
   };
 }
 
@@ -47,9 +54,17 @@ function findInNames(names: (string | null)[], labels: DietaryLabel[]): Finding[
     .map((finding) => ({ ...finding, evidence: "name" }));
 }
 
+/** The provider knows words that we do not, but it also takes "cocoa butter" with a typo for butter. */
+function findUnnamedSubstances(facts: ProductFacts, texts: TextAnalysis[]): Finding[] {
+  return findParsedSubstances(facts).filter(
+    ({ substance }) =>
+      !texts.some((text) => text.isReadable && text.namedSubstances.has(substance)),
+  );
+}
+
 function findDataGap(facts: ProductFacts, texts: TextAnalysis[]): DataGap | null {
   if (texts.some((text) => text.isReadable)) return null;
-  if (texts.some((text) => text.isNutritionTable)) return "unreadable";
+  if (texts.some((text) => text.isOtherContent)) return "unreadable";
   if (hasProviderAnalysis(facts)) return null;
   if (texts.length === 0) return "no_ingredients";
   const languageCode = facts.ingredientsLanguageCode;
@@ -90,7 +105,7 @@ export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
   const findings = mergeFindings([
     ...texts.flatMap((text) => text.findings),
     ...findDeclaredSubstances(facts),
-    ...(hasReadText ? [] : findParsedSubstances(facts)),
+    ...findUnnamedSubstances(facts, texts),
     ...(hasReadText || dataGap ? [] : findUndecidedDiets(facts)),
     ...(hasReadText && !dataGap ? [] : findInNames(names, labels)),
   ]);

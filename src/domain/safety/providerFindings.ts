@@ -28,9 +28,9 @@ function createFinding(substance: Substance, evidence: EvidenceKind): Finding {
 
 /** Reads tags as text, since an untranslated one ("fr:avoine") is a contributor's own words. */
 function findInTagNames(tags: string[]): Finding[] {
-  return findMentions(parseText(tags.map(removeLanguagePrefix).join(". "))).map(
-    ({ substance, evidence }) => createFinding(substance, evidence),
-  );
+  return findMentions(parseText(tags.map(removeLanguagePrefix).join(". ")))
+    .filter(({ isPreparation }) => !isPreparation)
+    .map(({ substance, evidence }) => createFinding(substance, evidence));
 }
 
 function findInAllergenTags(tags: string[]): Finding[] {
@@ -69,19 +69,21 @@ export function findUndecidedDiets({ ingredientAnalysisTags }: ProductFacts): Fi
   );
 }
 
+function isKnownIngredientTag(tag: string): boolean {
+  return /^en:e\d{3}/.test(tag) || isReadable(parseText(removeLanguagePrefix(tag)));
+}
+
 /**
- * Tells whether the provider understood the ingredients. It tags whatever it does not recognise
- * with the language of the record, so an "en:" prefix alone proves nothing.
+ * Tells whether the provider understood the ingredients. It translates what it recognises to "en:"
+ * tags and keeps the rest under the text's language, so "en:" proves nothing for an English record.
  */
 export function hasProviderAnalysis(facts: ProductFacts): boolean {
   const tags = facts.ingredientTags;
   if (tags.length === 0) return false;
   if (facts.ingredientAnalysisTags.includes(FULLY_RECOGNIZED_TAG)) return true;
-  const recognizedTags = tags.filter(
-    (tag) =>
-      /^en:e\d{3}/.test(tag) ||
-      (tag.startsWith("en:") && isReadable(parseText(removeLanguagePrefix(tag)))),
-  );
+  const englishTags = tags.filter((tag) => tag.startsWith("en:"));
+  const isParsedAsEnglish = englishTags.length === tags.length;
+  const recognizedTags = isParsedAsEnglish ? englishTags.filter(isKnownIngredientTag) : englishTags;
   return recognizedTags.length / tags.length >= MIN_RECOGNIZED_TAG_SHARE;
 }
 

@@ -53,7 +53,8 @@ export const nonVegetarian: TermSet = {
 export const nonVegan: TermSet = {
   certain: {
     en: `beeswax, bee wax|pollen, royal jelly, propolis, shellac, confectioner s glaze,
-      confectioners glaze, lanolin, wool fat|wax, keratin, silk protein|powder|amino, hydrolyzed silk`,
+      confectioners glaze, lanolin, wool fat|wax, keratin, silk protein|powder|amino,
+      hydrolyzed silk`,
     fr: "cire d abeille, gelée royale, gomme laque, lanoline, kératine, protéine de soie",
     es: "cera de abeja, jalea real, propóleo, goma laca, lanolina, queratina",
     latin: "cera alba|flava, sericin",

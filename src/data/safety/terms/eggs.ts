@@ -4,7 +4,7 @@ export const eggs: TermSet = {
   certain: {
     en: `egg, eggwhite, eggyolk, eggnog, eggshell, yolk, albumen, albumin, ovalbumin, ovomucoid,
       ovoglobulin, lysozyme, omelette, omelet, egg yolk|white`,
-    fr: `œuf, euf, ceuf, oeut, ovoproduit, albumine, ovalbumine, lysosyme, jaune|blanc d œuf`,
+    fr: "œuf, euf, ceuf, oeut, ovoproduit, albumine, ovalbumine, lysosyme, jaune|blanc d œuf",
     es: `huevo, huevina, yema, ovoproducto, albúmina, ovoalbúmina, lisozima, yema|clara de huevo,
       tortilla de patata, tortilla española`,
     latin: "ovum",
@@ -16,7 +16,8 @@ export const eggs: TermSet = {
     es: "mayonesa, mahonesa, merengue, alioli",
   },
   lookAlikes: {
-    en: "egg plant|replacer|substitute, fish|salmon|trout|lumpfish|cod egg, milk|serum|whey albumin",
+    en: `egg plant|replacer|substitute, fish|salmon|trout|lumpfish|cod egg,
+      milk|serum|whey albumin`,
     fr: "œuf de poisson|lump|lompe|saumon|truite|cabillaud|capelan|hareng, albumine de lait",
     es: "yema de espárrago, huevo de pescado|lumpo|salmón|trucha",
   },

@@ -73,7 +73,7 @@ function isRuledOut(
   if (term.kind === "lookAlikes" || qualifier === "negated") return true;
   if (qualifier === "imitation" && IMITATED_SUBSTANCES.includes(term.substance)) return true;
   if (term.kind === "standalone" && !isWholeIngredient(text.tokens, term)) return true;
-  if (term.kind === "prepared" && hasOwnIngredients(text.tokens, term)) return true;
+  if (isPreparation(term) && hasOwnIngredients(text.tokens, term)) return true;
   if (!isPreparation(term) && term.substance !== "unspecified_meat") return false;
 
   return findNeighbours(text, term, termIndex).some((other) => {

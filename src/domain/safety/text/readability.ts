@@ -1,38 +1,67 @@
-import { NUTRITION_TABLE_WORDS } from "@data/safety/commonWords";
+import {
+  CHEMICAL_NAME_PATTERN,
+  NEUTRAL_WORDS,
+  NUTRITION_TABLE_WORDS,
+} from "@data/safety/commonWords";
 
 import { isCommonWord } from "./findTerms";
 import type { ParsedText } from "./parseText";
-import { isWord } from "./tokenize";
+import { isWord, type Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
 
 const MIN_COUNTED_WORD_LENGTH = 3;
-const MIN_RECOGNIZED_SHARE = 0.4;
-/** A nutrition table gives itself away within this many words. */
+const MIN_RECOGNIZED_SHARE = 0.5;
+/** A nutrition table has one of its own words among this many first words. */
 const OPENING_WORD_COUNT = 8;
 
+const isNeutralWord = defineWordSet(NEUTRAL_WORDS);
 const isNutritionWord = defineWordSet(NUTRITION_TABLE_WORDS);
 
-export function isNutritionTable({ tokens }: ParsedText): boolean {
-  return tokens.filter(isWord).slice(0, OPENING_WORD_COUNT).some(isNutritionWord);
+function isCountedWord(token: Token): boolean {
+  const length = token.endOffset - token.startOffset;
+  return isWord(token) && length >= MIN_COUNTED_WORD_LENGTH && !isNeutralWord(token);
+}
+
+function isIngredientWord(token: Token): boolean {
+  return isCommonWord(token) || token.forms.some((form) => CHEMICAL_NAME_PATTERN.test(form));
 }
 
 /** Returns the share of the words of `text` that are English, French, Spanish or INCI ingredients. */
-export function measureRecognizedShare({ tokens, terms }: ParsedText): number {
-  const isTerm = new Array<boolean>(tokens.length).fill(false);
+export function measureRecognizedShare({ tokens, terms, markers }: ParsedText): number {
+  const roles = new Array<"term" | "marker" | null>(tokens.length).fill(null);
+  for (const { start, end } of markers) roles.fill("marker", start, end);
   for (const { start, end, isSupportedLanguage } of terms) {
-    if (isSupportedLanguage) isTerm.fill(true, start, end);
+    if (isSupportedLanguage) roles.fill("term", start, end);
   }
   let wordCount = 0;
   let recognizedCount = 0;
   tokens.forEach((token, index) => {
-    if (!isWord(token) || token.endOffset - token.startOffset < MIN_COUNTED_WORD_LENGTH) return;
+    if (roles[index] === "marker" || !isCountedWord(token)) return;
     wordCount += 1;
-    if (isTerm[index] || isCommonWord(token)) recognizedCount += 1;
+    if (roles[index] === "term" || isIngredientWord(token)) recognizedCount += 1;
   });
   return wordCount === 0 ? 0 : recognizedCount / wordCount;
 }
 
+function isNutritionTable({ tokens }: ParsedText): boolean {
+  return tokens.filter(isWord).slice(0, OPENING_WORD_COUNT).some(isNutritionWord);
+}
+
+/** A text that only says "May contain nuts" lists no ingredients. */
+function hasOnlyTraces({ tokens, markers }: ParsedText): boolean {
+  const [firstMarker] = markers;
+  if (firstMarker?.value !== "traceStart") return false;
+  if (markers.some(({ value }) => value === "ingredientsStart")) return false;
+  const isOneSentence = !tokens.slice(0, -1).some(({ kind }) => kind === ".");
+  return isOneSentence && !tokens.slice(0, firstMarker.start).some(isCountedWord);
+}
+
+/** Tells whether `text` is recognisably something else than an ingredient list. */
+export function isOtherContent(text: ParsedText): boolean {
+  return isNutritionTable(text) || hasOnlyTraces(text);
+}
+
 /** Tells whether `text` is an ingredient list in a supported language. */
 export function isReadable(text: ParsedText): boolean {
-  return !isNutritionTable(text) && measureRecognizedShare(text) >= MIN_RECOGNIZED_SHARE;
+  return !isOtherContent(text) && measureRecognizedShare(text) >= MIN_RECOGNIZED_SHARE;
 }

@@ -12,7 +12,8 @@ export type Token = {
 };
 
 // Whatever this skips (spaces, hyphens, apostrophes, the provider's underscores) separates words.
-const TOKEN_PATTERN = /([\p{L}\p{M}]+)|(\d+(?:[.,]\d+)?)|\s[-–—]\s|[,;/+•·|.!?:()[\]{}%&\n]/gu;
+const TOKEN_PATTERN =
+  /((?:(?![ªº])[\p{L}\p{M}])+)|(\d+(?:[.,]\d+)?)|\s[-–—]\s|[,;/+•·|.!?:()[\]{}%&\n]/gu;
 
 const PUNCTUATION_KINDS: Record<string, Punctuation> = {
   ".": ".",

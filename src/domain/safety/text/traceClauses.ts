@@ -1,35 +1,42 @@
-import { TRACE_CLAUSE_WORDS } from "@data/safety/markers";
+import { STAPLE_WORDS, TRACE_CLAUSE_WORDS } from "@data/safety/markers";
 
 import { isCommonWord } from "./findTerms";
-import { isSentenceStart, type Marker, type ParsedText } from "./parseText";
+import { isConjunction, isSentenceStart, type Marker, type ParsedText } from "./parseText";
 import type { Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
 
 const isTraceClauseWord = defineWordSet(TRACE_CLAUSE_WORDS);
+const isStapleWord = defineWordSet(STAPLE_WORDS);
 
-/** Tells whether `token` is a word of an ingredient list that no allergen list would hold. */
-function isIngredientWord(token: Token | undefined): boolean {
-  return isCommonWord(token) && !isTraceClauseWord(token);
+/** Tells whether `token` belongs to an ingredient rather than to a list of allergens. */
+function isIngredientToken(token: Token, isInsideList: boolean): boolean {
+  if (token.kind === "%" || isStapleWord(token)) return true;
+  return isInsideList && isCommonWord(token) && !isTraceClauseWord(token);
 }
 
 /**
- * Returns the end of the clause that `marker` opens, at most `limit`. Besides a full stop and a
- * closing bracket, the first item that reads like an ingredient ends it: one with a percentage, or,
- * in a clause that began in the middle of a list, one with a word such as "flour" or "powder".
+ * Returns the end of the clause that `marker` opens, at most `limit`. A full stop or a closing
+ * bracket ends it. If the ingredients resume first, as in "may contain nuts and soy, butter, salt",
+ * it ends at the earliest comma that it can, so that no ingredient passes for a trace.
  */
-function findClauseEnd(text: ParsedText, marker: Marker, limit: number): number {
-  const isInsideList = !isSentenceStart(text.tokens, marker.start);
+function findClauseEnd({ tokens }: ParsedText, marker: Marker, limit: number): number {
+  const isInsideList = !isSentenceStart(tokens, marker.start);
   let depth = 0;
-  let lastSeparator: number | null = null;
-  for (let index = marker.end; index < limit; index += 1) {
-    const kind = text.tokens[index]?.kind;
-    if (kind === "." || (kind === ")" && depth === 0)) return index;
-    if (kind === "(") depth += 1;
-    if (kind === ")") depth -= 1;
-    if (kind === "," && depth === 0) lastSeparator = index;
-    if (lastSeparator === null) continue;
-    if (kind === "%" || (isInsideList && isIngredientWord(text.tokens[index])))
-      return lastSeparator;
+  let earliestEnd: number | null = null;
+  let latestSeparator: number | null = null;
+  for (const [offset, token] of tokens.slice(marker.end, limit).entries()) {
+    const index = marker.end + offset;
+    if (token.kind === "." || (token.kind === ")" && depth === 0)) return index;
+    if (token.kind === "(") depth += 1;
+    if (token.kind === ")") depth -= 1;
+    if (token.kind === "," && depth === 0) {
+      earliestEnd ??= index;
+      latestSeparator = index;
+    }
+    if (isConjunction(token)) earliestEnd = null;
+    if (latestSeparator !== null && isIngredientToken(token, isInsideList)) {
+      return earliestEnd ?? latestSeparator;
+    }
   }
   return limit;
 }
