@@ -1,0 +1,57 @@
+import type { CameraPreviewProps } from "@services/camera/CameraService";
+import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
+
+import { SCANNER_SAMPLES } from "../providers/sampleProducts";
+import { createScanEvent } from "../standIns/scanEvent";
+
+const LABEL_WIDTH = 216;
+
+/** A decoration derived from the digits; it does not decode. */
+function Bars({ barcode }: { barcode: string }) {
+  return (
+    <View style={styles.bars}>
+      {[...`0${barcode}${barcode}0`].map((digit, index) => (
+        <View
+          key={index}
+          style={[styles.bar, { width: 1.5 * (1 + ((Number(digit) * (index + 1)) % 3)) }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Stands in for the camera on a computer that has none: a tap on a label scans it. */
+export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) {
+  return (
+    <View style={[styles.scene, isTorchOn && styles.litScene]}>
+      <ScrollView horizontal style={styles.labelList} contentContainerStyle={styles.labels}>
+        {SCANNER_SAMPLES.map(({ barcode, label }) => (
+          <Pressable
+            key={barcode}
+            role="button"
+            aria-label={`Scan sample: ${label}`}
+            onPress={() => onScan(createScanEvent(barcode))}
+            style={({ pressed }) => [styles.label, pressed && styles.pressedLabel]}
+          >
+            <Bars barcode={barcode} />
+            <Text allowFontScaling={false} numberOfLines={1} style={styles.caption}>
+              Tap to scan: {label}
+            </Text>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { position: "absolute", inset: 0, backgroundColor: "#3B3C31" },
+  litScene: { backgroundColor: "#5E5F4C" },
+  labelList: { position: "absolute", top: 190, left: 0, right: 0 },
+  labels: { gap: 48, paddingHorizontal: 87 },
+  label: { width: LABEL_WIDTH, padding: 12, gap: 6, borderRadius: 6, backgroundColor: "#F2F2F0" },
+  pressedLabel: { opacity: 0.7 },
+  bars: { height: 64, flexDirection: "row", justifyContent: "space-between" },
+  bar: { backgroundColor: "#1A1F1B" },
+  caption: { color: "#1A1F1B", fontSize: 12, fontWeight: "600", textAlign: "center" },
+});
