@@ -1,0 +1,5 @@
+import { buildPreview } from "./buildPreview";
+
+export default async function setUp(): Promise<void> {
+  buildPreview();
+}
