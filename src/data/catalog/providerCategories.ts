@@ -22,7 +22,7 @@ export const TAG_FORM_PATTERNS: { form: FoodForm; pattern: RegExp }[] = [
     form: "canned",
     pattern: /canned|tinned|conserv[ae]|konserve|in-(olive-|sunflower-)?oil|in-syrup|pickle|uht/,
   },
-  { form: "dried", pattern: /dried|dehydrated|powder|:spices$/ },
+  { form: "dried", pattern: /dried|dehydrated|(?<!liquid-and-)powder|:spices$/ },
   { form: "smoked", pattern: /smoked/ },
   { form: "prepared", pattern: /:meals$|-dishes$|breaded|cooked-|-preparations$/ },
   { form: "imitation", pattern: /substitutes$|alternatives$|analogues$/ },
@@ -44,7 +44,8 @@ export const TAG_RULES: { storage: Storage; tags: string }[] = [
       crispbreads toasted-bread-rolls bread-crumbs croutons breadsticks puffed-cereal-cakes
       condensed-milks evaporated-milks milk-powders coconut-milks-and-creams plant-based-creams
       dessert-mixes baking-mixes compotes breakfast-cereals biscuits chocolates confectioneries
-      bars salty-snacks sweet-spreads oilseed-purees sweeteners lemon-juice pickles meal-kits`,
+      bars salty-snacks sweet-spreads oilseed-purees sweeteners lemon-juice pickles meal-kits dates
+      mackerel-fillets anchovy-fillets bread-pretzels`,
   },
   {
     storage: CHILLED_GROCERY,

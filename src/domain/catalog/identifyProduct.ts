@@ -16,6 +16,9 @@ const NON_FOOD_STORAGES: Record<Exclude<ProductType, "food">, Storage> = {
   product: HOUSEHOLD,
 };
 
+const ULTRA_PROCESSED_NOVA_GROUP = 4;
+const MAX_PLAIN_INGREDIENT_COUNT = 3;
+
 const UNREADABLE_NAME: ParsedName = {
   head: null,
   forms: [],
@@ -65,31 +68,49 @@ function selectFood(tags: TagReading, name: ParsedName): Food | null {
   return isContradicted && !tags.food.isCompound ? null : tags.food;
 }
 
+/** Whether the label agrees that the product is `food` alone, and not a mixture or a dish of it. */
+function isPlainFood(food: Food, facts: ProductFacts, name: ParsedName): boolean {
+  const isNamed = isKindOf(food, name.head?.food ?? null);
+  if (isNamed && !name.hasUnknownWord && food.category !== "produce") return true;
+  if (facts.novaGroup === ULTRA_PROCESSED_NOVA_GROUP) return false;
+  if (isNamed && !name.isHeadUncertain && food.category !== "produce") return true;
+  return (facts.ingredientsText ?? "").split(",").length <= MAX_PLAIN_INGREDIENT_COUNT;
+}
+
 function identifyNonFood(storage: Storage, tags: TagReading, name: ParsedName): Candidate {
-  const food = [tags.food, getNamedFood(name)].find(
-    (candidate) => candidate && !isEdible(candidate),
-  );
+  const namedFood = getNamedFood(name);
+  // The provider's general type, stored here as household, also covers toiletries.
+  const isInAisle = storage === HOUSEHOLD || namedFood?.category === storage.category;
+  const food = [tags.food, isInAisle ? namedFood : null].find((item) => item && !isEdible(item));
   return { food: food ?? null, storage: food ?? storage };
 }
 
-function identifyFood(facts: ProductFacts, tags: TagReading, name: ParsedName): Candidate {
+function identifyAisle(facts: ProductFacts, tags: TagReading, name: ParsedName): Candidate {
   const forms = [...tags.forms, ...name.forms];
+  // A tag rule has already told chilled meals from shelf-stable ones.
+  if (tags.storage) {
+    return applyForms(
+      { food: null, storage: tags.storage },
+      forms.filter((form) => form !== "prepared"),
+    );
+  }
   const storage =
-    tags.storage ??
-    tags.food ??
-    name.head?.storage ??
-    guessStorageFromTagText(facts.categoryTags) ??
-    GROCERY;
-  const aisle = applyForms(
-    { food: null, storage },
-    tags.storage ? forms.filter((form) => form !== "prepared") : forms,
-  );
+    tags.food ?? name.head?.storage ?? guessStorageFromTagText(facts.categoryTags) ?? GROCERY;
+  return applyForms({ food: null, storage }, forms);
+}
+
+function identifyFood(facts: ProductFacts, tags: TagReading, name: ParsedName): Candidate {
+  const aisle = identifyAisle(facts, tags, name);
   const food = selectFood(tags, name);
-  const candidate = food && applyForms({ food, storage: food }, forms);
-  // A food outside the aisle that the tags give is only a flavour or an ingredient.
-  return candidate?.food && candidate.storage.category === aisle.storage.category
+  if (!food) return aisle;
+  const candidate = applyForms({ food, storage: food }, [...tags.forms, ...name.forms]);
+  // A food outside the product's aisle is only its flavour or one of its ingredients.
+  const isInAisle = candidate.storage.category === aisle.storage.category;
+  if (!candidate.food || (tags.storage && !isInAisle)) return aisle;
+  const isVariant = candidate.food !== food;
+  return isVariant || food.isCompound || isPlainFood(food, facts, name)
     ? candidate
-    : aisle;
+    : { food: null, storage: candidate.storage };
 }
 
 export function identifyProduct(facts: ProductFacts): Identification {

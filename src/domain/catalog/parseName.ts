@@ -15,6 +15,9 @@ export type ParsedName = {
   hasUnknownWord: boolean;
 };
 
+/** The first clause holds the head noun: "Greek yogurt, mandarin". */
+const CLAUSE_SEPARATOR = /[,(:]| [-–] /;
+
 function isNoun(token: Token): token is Noun {
   return token.kind === "noun";
 }
@@ -48,8 +51,10 @@ function hasUnknownComplement(tokens: Token[]): boolean {
 }
 
 export function parseName(name: string, preferredLanguage: Language): ParsedName {
-  const { language, tokens: allTokens } = tokenizeName(name, preferredLanguage);
-  const tokens = orderHeadFirst(removeNegatedTokens(allTokens), language);
+  const tokens = name.split(CLAUSE_SEPARATOR).flatMap((clause) => {
+    const tokenized = tokenizeName(clause, preferredLanguage);
+    return orderHeadFirst(removeNegatedTokens(tokenized.tokens), tokenized.language);
+  });
   const nouns = tokens.filter(isNoun);
   const head =
     selectHead(nouns) ?? tokens.find((token): token is Noun => token.kind === "cut") ?? null;

@@ -2,7 +2,7 @@ import type { FoodForm } from "@data/catalog/foodDefinition";
 import { FOODS, type Food } from "@data/catalog/foods";
 import { parseTags } from "@data/catalog/parseLists";
 import { TAG_FORM_PATTERNS, TAG_RULES } from "@data/catalog/providerCategories";
-import type { Storage } from "@data/catalog/storage";
+import { DAIRY, DRINKS, GROCERY, type Storage } from "@data/catalog/storage";
 
 import { createLazyValue } from "./createLazyValue";
 import { isKindOf } from "./food";
@@ -33,14 +33,28 @@ function normalizeTag(tag: string): string {
 /** Tags run from general to specific, so the last food wins unless an earlier one is its kind. */
 function findTaggedFood(tags: string[]): Food | null {
   const foods = tags.flatMap((tag) => getFoodsByTag().get(tag) ?? []);
-  return foods.reduce<Food | null>((best, food) => (isKindOf(best, food) ? best : food), null);
+  const food = foods.reduce<Food | null>(
+    (best, next) => (isKindOf(best, next) ? best : next),
+    null,
+  );
+  // Tagged both raisins and almonds, a product is a mixture and neither of the two.
+  const isMixture = foods.some(
+    (other) => other.category === food?.category && !isKindOf(food, other),
+  );
+  return isMixture && !food?.isCompound ? null : food;
+}
+
+/** Contributors often add the root frozen category to biscuits, juices and yogurts by mistake. */
+function isStrayFrozenTag(tag: string, storage: Storage | undefined): boolean {
+  return tag === "en:frozen-foods" && [GROCERY, DRINKS, DAIRY].some((aisle) => aisle === storage);
 }
 
 export function readCategoryTags(categoryTags: string[]): TagReading {
   const tags = categoryTags.map(normalizeTag);
   const rule = getTagRules().find((candidate) => tags.some((tag) => candidate.tags.has(tag)));
+  const formTags = tags.filter((tag) => !isStrayFrozenTag(tag, rule?.storage));
   const formPatterns = TAG_FORM_PATTERNS.filter(({ pattern }) =>
-    tags.some((tag) => pattern.test(tag)),
+    formTags.some((tag) => pattern.test(tag)),
   );
   return {
     food: findTaggedFood(tags),

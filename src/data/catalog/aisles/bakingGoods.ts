@@ -175,7 +175,7 @@ export const BAKING_GOODS = {
   },
   milk_powder: {
     ...GROCERY,
-    en: "Milk powder",
+    en: "Milk powder, powdered milk, dried milk",
     fr: "Lait en poudre",
     es: "Leche en polvo",
     tags: "milk-powders whole-milk-powder",

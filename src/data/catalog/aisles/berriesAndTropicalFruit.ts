@@ -194,7 +194,7 @@ export const BERRIES_AND_TROPICAL_FRUIT = {
     en: "Coconut",
     fr: "Noix de coco, coco",
     es: "Coco",
-    days: [14, 4, 180],
+    days: [7, 4, 180],
     illustration: "coconut",
     variantIds: { dried: "desiccated_coconut" },
   },

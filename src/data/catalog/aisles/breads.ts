@@ -128,7 +128,7 @@ export const BREADS = {
   brioche: {
     ...BAKERY,
     en: "Brioche, milk rolls",
-    fr: "Brioche, pains au lait, gâche",
+    fr: "Brioche, pains au lait, gâche, briochettes",
     es: "Brioche, pan de leche, medias noches",
     tags: "brioches milk-bread-rolls",
     days: [10, 4, 90],

@@ -115,7 +115,7 @@ export const BREAKFAST_FOODS = {
   },
   chocolate_spread: {
     ...GROCERY,
-    en: "Chocolate spread, hazelnut spread, Nutella",
+    en: "Chocolate spread, chocolate hazelnut spread, hazelnut spread, Nutella",
     fr: "Pâte à tartiner, Nutella",
     es: "Crema de cacao, crema de avellanas, Nocilla, Nutella",
     tags: "chocolate-spreads hazelnut-spreads",

@@ -25,7 +25,7 @@ export const CAKES = {
   },
   tart: {
     ...BAKERY,
-    en: "Tart, pie",
+    en: "Tart, apple pie, fruit pie",
     fr: "Tarte, tartelettes",
     es: "Tarta, tartaletas",
     tags: "sweet-pies",

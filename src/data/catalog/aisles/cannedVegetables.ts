@@ -118,7 +118,7 @@ export const CANNED_VEGETABLES = {
   },
   roasted_peppers: {
     ...GROCERY,
-    en: "Roasted peppers, piquillo peppers",
+    en: "Roasted peppers, roasted red peppers, piquillo peppers",
     fr: "Poivrons grillés",
     es: "Pimientos del piquillo, pimientos asados",
     tags: "roasted-peppers",

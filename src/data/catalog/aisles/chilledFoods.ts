@@ -92,7 +92,7 @@ export const CHILLED_FOODS = {
     fr: "Pâtes fraîches",
     es: "Pasta fresca",
     tags: "fresh-pasta",
-    days: [10, 2, 60],
+    days: [5, 2, 60],
     illustration: "spaghetti",
     contains: ["gluten", "eggs"],
     isCompound: true,
@@ -123,7 +123,7 @@ export const CHILLED_FOODS = {
   },
   dumplings: {
     ...CHILLED_GROCERY,
-    en: "Dumplings, gyoza, spring rolls, samosas",
+    en: "Dumplings, gyoza, pierogi, egg rolls, spring rolls, samosas",
     fr: "Nems, gyozas, samoussas, raviolis chinois",
     es: "Gyozas, rollitos de primavera, samosas",
     tags: "japanese-ravioli nems",

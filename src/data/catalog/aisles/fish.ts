@@ -108,8 +108,8 @@ export const FISH = {
   },
   salmon: {
     ...FRESH_MEAT,
-    en: "Salmon",
-    fr: "Saumon",
+    en: "Salmon, salmon steaks",
+    fr: "Saumon, pavés de saumon",
     es: "Salmón",
     tags: "salmons salmon-fillets",
     days: [1, 1, 60],
@@ -130,7 +130,7 @@ export const FISH = {
   },
   tuna_steak: {
     ...FRESH_MEAT,
-    en: "Tuna steak",
+    en: "Tuna steak, fresh tuna",
     fr: "Steak de thon, pavé de thon, thon rouge",
     es: "Filete de atún, lomo de atún, atún rojo",
     days: [1, 1, 60],

@@ -37,7 +37,7 @@ export const HARD_CHEESES = {
   },
   emmental: {
     ...DAIRY,
-    en: "Emmental, Swiss cheese",
+    en: "Emmental, Emmentaler, Swiss cheese",
     fr: "Emmental",
     es: "Emmental",
     tags: "emmentaler",

@@ -76,7 +76,7 @@ export const NUTS_AND_DRIED_FRUIT = {
   pecans: {
     ...GROCERY,
     en: "Pecans, pecan nuts",
-    fr: "Noix de pécan",
+    fr: "Noix de pécan, pacanes",
     es: "Nueces pecanas, pacanas",
     tags: "pecan-nuts",
     days: [180, 60, 365],

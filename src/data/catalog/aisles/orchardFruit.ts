@@ -86,7 +86,7 @@ export const ORCHARD_FRUIT = {
     fr: "Grenades",
     es: "Granadas",
     tags: "pomegranates",
-    days: [14, 3, 180],
+    days: [10, 3, 180],
     illustration: "red-apple",
   },
   orange: {

@@ -7,7 +7,7 @@ export const PASTA_AND_RICE = {
     en: "Pasta, egg pasta, dried pasta",
     fr: "Pâtes, pâtes aux œufs",
     es: "Pasta, pasta al huevo",
-    tags: "pastas dry-pastas",
+    tags: "dry-pastas durum-wheat-pasta cereal-pastas egg-pastas gluten-free-pasta",
     days: [730, 365, null],
     illustration: "spaghetti",
     contains: ["gluten"],

@@ -79,7 +79,7 @@ export const SHELLFISH = {
     ...FRESH_MEAT,
     en: "Squid, calamari, cuttlefish",
     fr: "Calamars, calmars, encornets, seiche",
-    es: "Calamares, chipirones, sepia, choco, pota",
+    es: "Calamares, chipirones, sepia, pota, potón",
     tags: "squids",
     days: [1, 1, 120],
     illustration: "squid",

@@ -151,7 +151,7 @@ export const SOFT_CHEESES = {
     fr: "Fromage frais, fromage à tartiner, fromage fouetté, St Môret",
     es: "Queso crema, queso de untar, queso para untar, crema de queso",
     tags: "cream-cheeses cheese-spreads",
-    days: [21, 7, null],
+    days: [14, 7, null],
     illustration: "cheese-wedge",
     contains: ["milk"],
     isCompound: true,

@@ -150,8 +150,8 @@ export const SOFT_DRINKS = {
   soy_milk: {
     ...DRINKS,
     en: "Soya milk, soy milk, soya drink",
-    fr: "Boisson au soja, lait de soja",
-    es: "Bebida de soja, leche de soja",
+    fr: "Boisson au soja, lait de soja, lait de soya",
+    es: "Bebida de soja, leche de soja, leche de soya",
     tags: "soy-based-drinks",
     days: [180, 4, null],
     illustration: "glass-of-milk",

@@ -84,7 +84,7 @@ export const TOILETRIES = {
   deodorant: {
     ...HYGIENE,
     en: "Deodorant, antiperspirant",
-    fr: "Déodorant, déo",
+    fr: "Déodorant, déo, anti-transpirant",
     es: "Desodorante",
     tags: "deodorants",
     illustration: "lotion-bottle",
@@ -139,8 +139,8 @@ export const TOILETRIES = {
   makeup_remover: {
     ...HYGIENE,
     en: "Make-up remover, micellar water, cleanser",
-    fr: "Démaquillant, eau micellaire",
-    es: "Desmaquillante, agua micelar",
+    fr: "Démaquillant, lait démaquillant, eau micellaire",
+    es: "Desmaquillante, leche limpiadora, agua micelar",
     tags: "cleansers",
     illustration: "lotion-bottle",
   },

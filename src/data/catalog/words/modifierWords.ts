@@ -21,11 +21,11 @@ export const NEGATION_WORDS: WordList = {
 export const CUT_WORDS: WordList = {
   en: `meat, fillet, filet, breast, thigh, leg, wing, chop, cutlet, escalope, loin, tenderloin,
     shank, shoulder, ribs, joint, rack, belly, neck, medallion, skewer, patty, minced, giblet`,
-  fr: `viande, filet, escalope, pavé, dos, darne, cuisse, aile, pilon, aiguillette, suprême, côte,
-    côtelette, épaule, jarret, poitrine, longe, médaillon, brochette, émincé, haché, queue, joue,
-    râble`,
+  fr: `viande, rôti de, sauté de, chair, travers, échine, aileron, tournedos de, filet, escalope,
+    pavé, dos, darne, cuisse, aile, pilon, aiguillette, suprême, côte, côtelette, épaule, jarret,
+    poitrine, longe, médaillon, brochette, émincé, haché, queue, joue, râble`,
   es: `carne, filete, lomo, solomillo, pechuga, muslo, contramuslo, ala, chuleta, costilla,
-    costillar, pierna, paletilla, escalope, escalopín, medallón, brocheta, cola, magro`,
+    costillar, pierna, paletilla, escalope, paleta, escalopín, medallón, brocheta, cola, magro`,
 };
 
 /** Packaging, sizes, colours, origins, varieties and brands, which never change the food. */
