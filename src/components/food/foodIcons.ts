@@ -121,7 +121,6 @@ import shallowPanOfFood from "@iconify-icons/fluent-emoji-flat/shallow-pan-of-fo
 import shavedIce from "@iconify-icons/fluent-emoji-flat/shaved-ice";
 import sheafOfRice from "@iconify-icons/fluent-emoji-flat/sheaf-of-rice";
 import shoppingBags from "@iconify-icons/fluent-emoji-flat/shopping-bags";
-import shoppingCart from "@iconify-icons/fluent-emoji-flat/shopping-cart";
 import shortcake from "@iconify-icons/fluent-emoji-flat/shortcake";
 import shrimp from "@iconify-icons/fluent-emoji-flat/shrimp";
 import snowflake from "@iconify-icons/fluent-emoji-flat/snowflake";
@@ -276,7 +275,6 @@ export const FOOD_ICONS = {
   "shaved-ice": shavedIce,
   "sheaf-of-rice": sheafOfRice,
   "shopping-bags": shoppingBags,
-  "shopping-cart": shoppingCart,
   shortcake,
   shrimp,
   snowflake,

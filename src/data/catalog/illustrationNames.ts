@@ -123,7 +123,6 @@ export type IllustrationName =
   | "shaved-ice"
   | "sheaf-of-rice"
   | "shopping-bags"
-  | "shopping-cart"
   | "shortcake"
   | "shrimp"
   | "snowflake"
