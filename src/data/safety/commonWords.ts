@@ -44,7 +44,7 @@ export const COMMON_INGREDIENT_WORDS: PhraseLists = {
     salad, salted, seasoning, shea, shiitake, shortening, sliced, smoke, soda, solid, sorghum,
     soup, sour, sparkling, spirulina, sprout, squash, stock, sweetened, tangerine, tarragon, teff,
     thiamine, toasted, treacle, turnip, vanillin, watercress, watermelon, wax, wild, wholemeal,
-    yam, yellow, zest, zucchini`,
+    yam, yellow, active, bacterial, iceberg, skim, tempura, zest, zucchini`,
   fr: `abricot, acide, acidifiant, acidité, ail, algue, amidon, ananas, antioxydant, arabica,
     aromate, aromatique, arôme, artichaut, ascorbique, asperge, aubergine, avocat, baie, banane,
     basilic, betterave, blanc, blanche, brocoli, cacao, café, canne, cannelle, carotte, cassis,
@@ -74,7 +74,8 @@ export const COMMON_INGREDIENT_WORDS: PhraseLists = {
     moût, ortie, oseille, palmiste, panais, papaye, pastèque, pasteurisé, pasteurisée, pavot,
     pépin, pépite, pétale, petit, pin, potimarron, pousse, précuit, précuite, préparation,
     protéine, racine, raffiné, réglisse, rocou, safran, sauge, saumure, sorgho, soufflé, substance,
-    sureau, tendre, tilleul, torréfiée, vache, vanilline, végétaux, verveine, xanthane, zeste`,
+    sureau, tendre, tilleul, torréfiée, vache, vanilline, végétaux, verveine, xanthane, zeste,
+    active, bactérienne, frisée, pleurote, scarole`,
   es: `aceite, aceituna, acelga, achicoria, acidez, ácido, acidulante, agua, ajo, albahaca,
     albaricoque, alcachofa, almidón, alubia, antioxidante, arándano, aroma, arroz, ascórbico,
     azafrán, azúcar, berenjena, blanca, blanco, brócoli, calabacín, calabaza, canela, caña,
@@ -115,13 +116,13 @@ export const COMMON_INGREDIENT_WORDS: PhraseLists = {
 
 /** Endings of chemical names, which are too many to list. */
 export const CHEMICAL_NAME_PATTERN =
-  /^.{4,}(yl|ate|ide|ene|ose|ium|ic|ique|mer|ol|eth|cone|paraben)$/;
+  /^.{4,}(yl|ate|ide|ene|ose|ium|ic|ique|mer|ol|illus|philus|coccus|eth|cone|paraben)$/;
 
 /** Words that occur in ingredient lists and in any other text, and so count for neither. */
 export const NEUTRAL_WORDS: PhraseLists = {
   en: `added, advice, agriculture, allergen, allergy, and, are, based, bold, certified, containing,
-    farming, following, food, for, from, including, less, made, min, minimum, other, origin, piece,
-    product, proportion, see, than, that, the, varying, with`,
+    farming, following, food, for, from, including, less, made, min, mini, minimum, other, origin,
+    piece, product, proportion, see, than, that, the, varying, with`,
   fr: `allergène, autre, aux, avec, base, bio, biologique, certifié, commerce, contenant, dans,
     des, dont, élaboré, équitable, fabriqué, france, issu, issue, les, origine, par, partir, pour,
     produit, qui, sous, sur, teneur, une, variable`,

@@ -73,7 +73,8 @@ export const OTHER_LANGUAGE_TERMS: Partial<Record<Substance, OtherLanguageTerms>
   },
   soy: {
     words: "соя",
-    fragments: "soja, soybean, soylecith, soija, sojow, sójov, szója, соев, σόγια, ถั่วเหลือง, סויה",
+    fragments: `soja, soybean, soylecith, soija, sojow, sójov, szója, соев, σόγια, ถั่วเหลือง,
+      סויה`,
   },
   celery: {
     words: "sedano, aipo, seler, selera, celer, zeller, țelină",

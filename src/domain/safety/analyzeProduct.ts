@@ -37,13 +37,23 @@ function isExcludedByLabel({ substance, isPreparation }: Mention, labels: Dietar
   return (isMeat || substance === "milk" || substance === "eggs") && labels.includes("vegan");
 }
 
-function analyzeText(text: string, labels: DietaryLabel[]): TextAnalysis {
+function isInOtherLanguage({ ingredientsLanguageCode }: ProductFacts): boolean {
+  return (
+    ingredientsLanguageCode !== null && !LANGUAGES.some((code) => code === ingredientsLanguageCode)
+  );
+}
+
+function analyzeText(
+  text: string,
+  labels: DietaryLabel[],
+  isDeclaredForeign = false,
+): TextAnalysis {
   const parsedText = parseText(text);
   const mentions = findMentions(parsedText).filter((item) => !isExcludedByLabel(item, labels));
   return {
     findings: mergeFindings(toFindings(text, mentions)),
     namedSubstances: new Set(parsedText.terms.map(({ substance }) => substance)),
-    isReadable: isReadable(parsedText),
+    isReadable: isReadable(parsedText, isDeclaredForeign),
     isOtherContent: isOtherContent(parsedText),
   };
 }
@@ -67,9 +77,7 @@ function findDataGap(facts: ProductFacts, texts: TextAnalysis[]): DataGap | null
   if (texts.some((text) => text.isOtherContent)) return "unreadable";
   if (hasProviderAnalysis(facts)) return null;
   if (texts.length === 0) return "no_ingredients";
-  const languageCode = facts.ingredientsLanguageCode;
-  const isSupported = languageCode === null || LANGUAGES.some((code) => code === languageCode);
-  return isSupported ? "unreadable" : "unsupported_language";
+  return isInOtherLanguage(facts) ? "unsupported_language" : "unreadable";
 }
 
 /** Lets the banner quote the translation that is on screen. */
@@ -92,10 +100,11 @@ export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
   const sourceTexts = [
     ...new Set([facts.ingredientsText, ...Object.values(facts.localizedIngredientsTexts)]),
   ].filter((text) => text !== null);
+  const foreignText = isInOtherLanguage(facts) ? facts.ingredientsText : null;
   const analysesByText = new Map(
     sourceTexts
       .filter((text) => text.length <= MAX_INGREDIENTS_LENGTH)
-      .map((text) => [text, analyzeText(text, labels)]),
+      .map((text) => [text, analyzeText(text, labels, text === foreignText)]),
   );
   const texts = [...analysesByText.values()];
   const dataGap = texts.length < sourceTexts.length ? "too_long" : findDataGap(facts, texts);

@@ -4,6 +4,7 @@ import type { Diet, ProfileAllergenId } from "@data/vocabulary";
 import type { DietaryProfile } from "../profile/profile";
 
 export type RestrictedDiet = Exclude<Diet, "none">;
+export type CertifiedDiet = "halal" | "kosher";
 export type Severity = "conflict" | "caution";
 
 /** One choice of the profile: an allergen or the diet. */
@@ -40,6 +41,11 @@ const DIET_RULES: Record<RestrictedDiet, Record<Severity, Substance[]>> = {
     caution: ["unspecified_meat", "gelatin", "rennet", "carmine", "crustaceans", "molluscs"],
   },
 };
+
+/** These diets depend on how a food was made, which no ingredient list shows. */
+export function requiresCertification(diet: Diet): diet is CertifiedDiet {
+  return diet === "halal" || diet === "kosher";
+}
 
 function findAllergenViolations(substance: Substance, allergens: ProfileAllergenId[]): Violation[] {
   return allergens

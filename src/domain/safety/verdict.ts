@@ -1,6 +1,12 @@
 import type { DietaryLabel, Substance } from "@data/safety/substances";
 
-import { findViolations, type RestrictedDiet, type Violation } from "./dietRules";
+import {
+  findViolations,
+  requiresCertification,
+  type CertifiedDiet,
+  type RestrictedDiet,
+  type Violation,
+} from "./dietRules";
 import type { DataGap, Finding, ProductAnalysis } from "./productAnalysis";
 import { hasDietaryRules, type DietaryProfile } from "../profile/profile";
 
@@ -14,8 +20,8 @@ export type SafetyVerdict = {
   /** Conflicts first, then cautions. */
   reasons: SafetyReason[];
   dataGap: DataGap | null;
-  /** The diet is halal or kosher, and no label confirms it. */
-  isCertificationUnverified: boolean;
+  /** The profile's diet, if it needs a certification that no label confirms. */
+  unverifiedCertification: CertifiedDiet | null;
   /** Nothing was checked, so `no_conflict` must not be shown as an all-clear. */
   isProfileEmpty: boolean;
 };
@@ -84,7 +90,7 @@ function getStatus(verdict: Omit<SafetyVerdict, "status">): SafetyStatus {
   const [firstReason] = verdict.reasons;
   if (firstReason) return firstReason.severity;
   if (verdict.dataGap) return "unverified";
-  return verdict.isCertificationUnverified ? "caution" : "no_conflict";
+  return verdict.unverifiedCertification ? "caution" : "no_conflict";
 }
 
 /** `analysis` is `"pending"` while the lookup runs, and `null` if there is no product data. */
@@ -98,7 +104,7 @@ export function getSafetyVerdict(
       status: "pending",
       reasons: [],
       dataGap: null,
-      isCertificationUnverified: false,
+      unverifiedCertification: null,
       isProfileEmpty,
     };
   }
@@ -107,7 +113,7 @@ export function getSafetyVerdict(
   const verdict = {
     reasons: findReasons(analysis ?? NO_DATA, profile),
     dataGap,
-    isCertificationUnverified: (diet === "halal" || diet === "kosher") && !labels.includes(diet),
+    unverifiedCertification: requiresCertification(diet) && !labels.includes(diet) ? diet : null,
     isProfileEmpty,
   };
   return { ...verdict, status: getStatus(verdict) };

@@ -11,6 +11,8 @@ import { defineWordSet } from "./wordSet";
 
 const MIN_COUNTED_WORD_LENGTH = 3;
 const MIN_RECOGNIZED_SHARE = 0.5;
+/** Related languages share words ("quinoa", "sal"), so overruling a declared language takes more. */
+const MIN_RECOGNIZED_SHARE_IF_FOREIGN = 0.7;
 /** A nutrition table has one of its own words among this many first words. */
 const OPENING_WORD_COUNT = 8;
 
@@ -62,6 +64,7 @@ export function isOtherContent(text: ParsedText): boolean {
 }
 
 /** Tells whether `text` is an ingredient list in a supported language. */
-export function isReadable(text: ParsedText): boolean {
-  return !isOtherContent(text) && measureRecognizedShare(text) >= MIN_RECOGNIZED_SHARE;
+export function isReadable(text: ParsedText, isDeclaredForeign = false): boolean {
+  const minShare = isDeclaredForeign ? MIN_RECOGNIZED_SHARE_IF_FOREIGN : MIN_RECOGNIZED_SHARE;
+  return !isOtherContent(text) && measureRecognizedShare(text) >= minShare;
 }
