@@ -81,7 +81,7 @@ function describeDiet(
   const unquotedIds = reasons.filter((item) => !isQuotable(item)).map((item) => item.substance);
   if (unquotedIds.length === 0) return { title, details };
   const sentenceKey = isConflict ? "safety.contains" : "safety.mayContain";
-  const sentence = t(sentenceKey, listSubstances(unquotedIds, wording));
+  const sentence: string = t(sentenceKey, listSubstances(unquotedIds, wording));
   return {
     title,
     details: [...details, sentence === title ? t("safety.evidence.declared") : sentence],
