@@ -3,6 +3,8 @@ import type { StockDraft, StockItem } from "@domain/stock/stockItem";
 import type { Session } from "@workflows/session";
 import { addStockItems } from "@workflows/stock/addStockItems";
 
+import type { TestServices } from "./createTestServices";
+
 /** The day on which the test clock starts. */
 export const TODAY = "2027-01-11";
 
@@ -54,4 +56,9 @@ export async function addTestStockItem(
   const [item] = await addStockItems(database, services, [buildStockDraft(overrides)]);
   if (!item) throw new Error("addStockItems returned no item for one draft");
   return item;
+}
+
+/** The pending expiry reminders, without the recall notifications. */
+export function listReminders({ notifications }: TestServices) {
+  return notifications.getPending().filter(({ channel }) => channel === "reminders");
 }

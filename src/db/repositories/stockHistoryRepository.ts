@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { StockItem, StockSubject } from "@domain/stock/stockItem";
 import { normalizeText } from "@domain/text/normalize";
 
@@ -8,6 +10,8 @@ import { buildSearchCondition, selectRows } from "../statements";
 /** Both bounds keep the cost of a read independent of the size of the history. */
 const HISTORY_LENGTH = 12;
 const AUTOCOMPLETE_WINDOW = 1000;
+
+const nameRowSchema = z.object({ name: z.string() }).transform((row) => row.name);
 
 /** The latest entries of a product, newest first. Without a barcode, its name identifies it. */
 export function getStockHistory(
@@ -23,17 +27,17 @@ export function getStockHistory(
   );
 }
 
-/** The latest entry of each recently stocked name that contains `searchText`, newest first. */
-export function searchStockHistory(
+/** The recently stocked names that contain `searchText`, newest first. */
+export function searchStockNames(
   executor: Executor,
   searchText: string,
   limit: number,
-): Promise<StockItem[]> {
+): Promise<string[]> {
   const condition = buildSearchCondition("name_key", searchText);
   return selectRows(
     executor,
-    stockItemRowSchema,
-    `SELECT stock_items.* FROM (
+    nameRowSchema,
+    `SELECT name FROM (
        SELECT row_id, max(added_at) AS last_added_at
        FROM (
          SELECT rowid AS row_id, added_at, name_key FROM stock_items
@@ -44,4 +48,9 @@ export function searchStockHistory(
      WHERE name IS NOT barcode ORDER BY last_added_at DESC LIMIT ?`,
     [...condition.parameters, limit],
   );
+}
+
+/** Whether anything was ever stocked, counting consumed and discarded items. */
+export async function hasStockHistory(executor: Executor): Promise<boolean> {
+  return (await executor.getAll("SELECT 1 FROM stock_items LIMIT 1")).length > 0;
 }

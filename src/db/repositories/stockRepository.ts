@@ -3,6 +3,7 @@ import { z } from "zod";
 import { STORAGE_LOCATIONS, type StorageLocation } from "@data/vocabulary";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { StockItem } from "@domain/stock/stockItem";
+import { normalizeText } from "@domain/text/normalize";
 import type { SqlValue } from "@services/sqlite/SqliteDriver";
 
 import type { Executor } from "../Database";
@@ -16,15 +17,16 @@ export type StockFilter =
   | { kind: "location"; location: StorageLocation }
   | { kind: "search"; text: string }
   | { kind: "barcode"; barcode: string }
+  | { kind: "name"; name: string }
   | { kind: "ids"; ids: readonly string[] }
   /** Without a barcode, and added at or after the instant `addedSince`. */
   | { kind: "unscanned"; addedSince: string }
-  /** Due on or before `lastDate`. */
-  | { kind: "due"; lastDate: CalendarDate };
+  /** Due within the range, both ends included. An absent end is open. */
+  | { kind: "due"; firstDate?: CalendarDate; lastDate?: CalendarDate };
 
-type PageRange = { limit: number; offset: number };
+export type StockRange = { limit: number; offset: number };
 
-const ALL_ROWS: PageRange = { limit: -1, offset: 0 };
+const ALL_ROWS: StockRange = { limit: -1, offset: 0 };
 
 function buildFilterCondition(filter: StockFilter): { sql: string; parameters: SqlValue[] } {
   switch (filter.kind) {
@@ -36,12 +38,17 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
       return buildSearchCondition("search_text", filter.text);
     case "barcode":
       return { sql: "barcode = ?", parameters: [filter.barcode] };
+    case "name":
+      return { sql: "name_key = ?", parameters: [normalizeText(filter.name)] };
     case "ids":
       return { sql: `id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.ids)] };
     case "unscanned":
       return { sql: "barcode IS NULL AND added_at >= ?", parameters: [filter.addedSince] };
     case "due":
-      return { sql: "due_date <= ?", parameters: [filter.lastDate] };
+      return {
+        sql: "due_date BETWEEN ? AND ?",
+        parameters: [filter.firstDate ?? "0000-01-01", filter.lastDate ?? "9999-12-31"],
+      };
   }
 }
 
@@ -49,7 +56,7 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
 export function listActiveStockItems(
   executor: Executor,
   filter: StockFilter = { kind: "all" },
-  { limit, offset }: PageRange = ALL_ROWS,
+  { limit, offset }: StockRange = ALL_ROWS,
 ): Promise<StockItem[]> {
   const condition = buildFilterCondition(filter);
   return selectRows(
@@ -91,6 +98,16 @@ export async function countStockItemsByLocation(
   const counts = { fridge: 0, freezer: 0, pantry: 0 };
   for (const row of rows) counts[row.location] = row.item_count;
   return counts;
+}
+
+/** The distinct barcodes of the active items. */
+export async function listStockBarcodes(executor: Executor): Promise<string[]> {
+  const rows = await selectRows(
+    executor,
+    z.object({ barcode: z.string() }),
+    "SELECT DISTINCT barcode FROM stock_items WHERE status = 'active' AND barcode IS NOT NULL",
+  );
+  return rows.map((row) => row.barcode);
 }
 
 /** Finds an item of any status. */

@@ -22,3 +22,18 @@ export function getExpiryState(
   if (dueDate < today) return "expired";
   return dueDate <= addCalendarDays(today, warnDays) ? "soon" : "fresh";
 }
+
+/** Whether the due date is a suggested expiry date, rather than the user's or a use-within date. */
+export function isDueDateEstimated(item: ItemDates & Pick<StockDraft, "isDateEstimated">): boolean {
+  return item.isDateEstimated && getDueDate(item) !== item.useWithinDate;
+}
+
+type Duration = { unit: "day" | "week" | "month" | "year"; count: number };
+
+/** Rounds `dayCount` to the unit that a person would use for it. */
+export function approximateDuration(dayCount: number): Duration {
+  if (dayCount < 7) return { unit: "day", count: dayCount };
+  if (dayCount < 28) return { unit: "week", count: Math.round(dayCount / 7) };
+  if (dayCount < 345) return { unit: "month", count: Math.round(dayCount / 30) };
+  return { unit: "year", count: Math.round(dayCount / 365) };
+}

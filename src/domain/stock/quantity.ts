@@ -1,9 +1,6 @@
 import Decimal from "decimal.js";
 
-import type { Unit } from "@data/vocabulary";
-
 import type { StockDraft } from "./stockItem";
-import { MAX_QUANTITY } from "../input/fieldSchemas";
 
 /** Exact, and never below zero. */
 export function subtractQuantity(quantity: string, usedQuantity: string): string {
@@ -15,17 +12,15 @@ export function isCounted({ quantity, unit }: Pick<StockDraft, "quantity" | "uni
   return unit === "pcs" && Number(quantity) > 1;
 }
 
-const STEP_BY_UNIT: Record<Unit, string> = { pcs: "1", g: "50", kg: "0.25", ml: "50", l: "0.25" };
-
-/** The next multiple of the unit's step, up or down, or `null` past the quantity limits. */
-export function stepQuantity(quantity: string, unit: Unit, direction: 1 | -1): string | null {
-  const step = new Decimal(STEP_BY_UNIT[unit]);
-  const rounding = direction === 1 ? Decimal.ROUND_FLOOR : Decimal.ROUND_CEIL;
-  const result = new Decimal(quantity).toNearest(step, rounding).plus(step.times(direction));
-  return result.gt(0) && result.lte(MAX_QUANTITY) ? result.toFixed() : null;
-}
-
 /** `quantity` divided by `divisor`, to the three decimal places that a quantity can have. */
 export function divideQuantity(quantity: string, divisor: number): string {
   return new Decimal(quantity).dividedBy(divisor).toDecimalPlaces(3, Decimal.ROUND_UP).toFixed();
+}
+
+/** The number of packs in `items`. A weighed or measured row counts as one. */
+export function countPacks(items: readonly Pick<StockDraft, "quantity" | "unit">[]): number {
+  return items.reduce(
+    (total, item) => total + (isCounted(item) ? Math.ceil(Number(item.quantity)) : 1),
+    0,
+  );
 }

@@ -77,6 +77,16 @@ describe("reviseDraft", () => {
     expect(reviseDraft(draft, { location: "fridge" }, NOT_IN_STOCK).useWithinDate).toBeNull();
   });
 
+  it("identifies the food again when an item without a barcode is renamed", () => {
+    expect(reviseDraft(buildMilk(), { name: "Eggs" }, IN_STOCK).foodId).toBe("egg");
+  });
+
+  it("keeps a scanned product's food when it is renamed", () => {
+    const milk = buildMilk({ barcode: "3560070894222" });
+
+    expect(reviseDraft(milk, { name: "Eggs" }, IN_STOCK).foodId).toBe("milk");
+  });
+
   it("re-estimates from the day added when the food is corrected", () => {
     const milk = buildMilk({ isDateEstimated: true });
     const eggDays = getFood("egg").shelfLife.sealedDays ?? NaN;

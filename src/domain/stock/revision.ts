@@ -1,15 +1,17 @@
 import type { FoodId } from "@data/catalog/foods";
 import type { DateType, StorageLocation } from "@data/vocabulary";
 
-import type { StockDraft } from "./stockItem";
+import { hasPlaceholderName, type StockDraft } from "./stockItem";
 import { suggestExpiry, type StockHistory } from "./suggestion";
 import { getFood } from "../catalog/food";
+import { identifyName } from "../catalog/identifyName";
 import { addCalendarDays, type CalendarDate } from "../date/calendarDate";
 import { getDueDate } from "../expiry/expiryState";
 import { computeUseWithinDate, estimateShelfLife } from "../expiry/shelfLife";
 
 /** What the user has picked in the editor. An absent field keeps its saved or suggested value. */
 export type StockChoices = {
+  name?: string;
   foodId?: FoodId | null;
   location?: StorageLocation;
   expiry?: Pick<StockDraft, "expiryDate" | "isDateEstimated">;
@@ -46,6 +48,15 @@ function refreshEstimate(draft: StockDraft, context: RevisionContext): StockDraf
   return { ...draft, ...suggestExpiry(draft, context.history, startDate) };
 }
 
+/** Without a product to identify it, the item's food follows its name. */
+function applyName(draft: StockDraft, name: string, context: RevisionContext): StockDraft {
+  const hasProduct = draft.barcode !== null && !hasPlaceholderName(draft);
+  if (name === draft.name || hasProduct || draft.isFoodUserSet) return { ...draft, name };
+  const { foodId, category } = identifyName(name);
+  if (foodId === null || foodId === draft.foodId) return { ...draft, name };
+  return refreshEstimate({ ...draft, name, foodId, category }, context);
+}
+
 function freezeDraft(draft: StockDraft, { addedDate, today }: RevisionContext): StockDraft {
   const freezerDate = draft.isDateEstimated ? getFreezerDate(draft, today) : null;
   return {
@@ -74,10 +85,11 @@ function applyLocation(draft: StockDraft, location: StorageLocation, context: Re
  */
 export function reviseDraft(
   base: StockDraft,
-  { foodId, location, expiry, dateType, isOpened }: StockChoices,
+  { name, foodId, location, expiry, dateType, isOpened }: StockChoices,
   context: RevisionContext,
 ): StockDraft {
   let draft = base;
+  if (name !== undefined) draft = applyName(draft, name, context);
   if (foodId !== undefined) draft = refreshEstimate(applyFood(draft, foodId), context);
   if (location !== undefined) draft = applyLocation(draft, location, context);
   if (isOpened !== undefined) {

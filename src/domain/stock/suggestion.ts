@@ -1,4 +1,4 @@
-import type { StorageLocation } from "@data/vocabulary";
+import type { Language, StorageLocation } from "@data/vocabulary";
 
 import {
   hasPlaceholderName,
@@ -7,6 +7,7 @@ import {
   type StockSubject,
 } from "./stockItem";
 import { getFood } from "../catalog/food";
+import { identifyName } from "../catalog/identifyName";
 import {
   addCalendarDays,
   countDaysBetween,
@@ -69,6 +70,27 @@ export function suggestExpiry(
   };
 }
 
+/**
+ * The subject for a typed name. `currentLocation` is where the user is looking: it places a name
+ * that the catalog does not know, and the freezer is taken as a deliberate choice for any food.
+ */
+export function createTypedSubject(
+  name: string,
+  language: Language,
+  currentLocation?: StorageLocation,
+): StockSubject {
+  const { foodId, category, location } = identifyName(name, language);
+  const usesCurrentLocation = category === "other" || currentLocation === "freezer";
+  return {
+    barcode: null,
+    name,
+    brand: null,
+    foodId,
+    category,
+    location: usesCurrentLocation ? (currentLocation ?? location) : location,
+  };
+}
+
 /** One piece of `subject`. The user's last choices in `history` win over the catalog. */
 export function createStockDraft(
   subject: StockSubject,
@@ -118,7 +140,8 @@ export function completeDraft<Draft extends StockDraft>(
   addedDate: CalendarDate,
 ): Draft {
   const suggestion = createStockDraft(subject, history, addedDate);
-  const { foodId, category } = draft.isFoodUserSet ? draft : suggestion;
+  const { foodId } = draft.isFoodUserSet ? draft : suggestion;
+  const { category } = draft.category === "other" ? suggestion : draft;
   const { location } = draft.isLocationUserSet ? draft : suggestion;
   const storedFood = { foodId, category, location };
   return {

@@ -1,5 +1,6 @@
 import { getProfile } from "@db/repositories/profileRepository";
 
+import { notifyNewMatches } from "../recalls/recallNotifications";
 import { defineSessionState, type Session } from "../session";
 import { syncReminders } from "./syncReminders";
 
@@ -15,7 +16,9 @@ async function requestOnce(session: Session): Promise<void> {
   state.hasRequested = true;
   // The first sync creates the Android channels, which must exist before the prompt.
   await syncReminders(session);
-  if ((await notifications.requestPermission()) === "granted") await syncReminders(session);
+  if ((await notifications.requestPermission()) !== "granted") return;
+  // The item just saved may be recalled, and that notification was waiting for the permission.
+  await Promise.all([notifyNewMatches(session), syncReminders(session)]);
 }
 
 /**

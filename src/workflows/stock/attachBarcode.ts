@@ -1,8 +1,8 @@
 import type { Executor } from "@db/Database";
 import { listActiveStockItems, saveStockItems } from "@db/repositories/stockRepository";
 import { addCalendarDays, toLocalInstant, type CalendarDate } from "@domain/date/calendarDate";
+import { findItemForProduct } from "@domain/shopping/listEntry";
 import type { StockItem, StockSubject } from "@domain/stock/stockItem";
-import { normalizeText } from "@domain/text/normalize";
 
 /** Shopping is put away on the day or the next; an older item is a different pack. */
 const MAX_AGE_DAYS = 1;
@@ -15,12 +15,7 @@ export async function findUnscannedStockItem(
 ): Promise<StockItem | null> {
   const addedSince = toLocalInstant(addCalendarDays(today, -MAX_AGE_DAYS), 0).toISOString();
   const items = await listActiveStockItems(executor, { kind: "unscanned", addedSince });
-  const nameKey = normalizeText(subject.name);
-  return (
-    items.find((item) => normalizeText(item.name) === nameKey) ??
-    items.find((item) => item.foodId !== null && item.foodId === subject.foodId) ??
-    null
-  );
+  return findItemForProduct(items, subject) ?? null;
 }
 
 /** The item gains the product's verdict and recall checks, and keeps its name, quantity and date. */

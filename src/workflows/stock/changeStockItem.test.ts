@@ -4,6 +4,7 @@ import { addTestStockItem, getDateIn } from "@test/helpers/stockFixtures";
 
 import {
   consumeStockItem,
+  consumeStockItems,
   consumeStockQuantity,
   deleteStockItem,
   discardStockItem,
@@ -65,6 +66,16 @@ describe("ending an item", () => {
     await deleteStockItem(session, id);
 
     expect(await findStockItem(session.database, id)).toBeNull();
+  });
+
+  it("consumes only the active items of a group", async () => {
+    const activeItem = await addTestStockItem(session);
+    const discardedItem = await addTestStockItem(session);
+    await discardStockItem(session, discardedItem.id);
+
+    const changes = await consumeStockItems(session, [activeItem.id, discardedItem.id]);
+
+    expect(changes).toMatchObject([{ before: activeItem, after: { status: "consumed" } }]);
   });
 
   it("ignores an item that is already consumed", async () => {

@@ -1,6 +1,7 @@
 import {
   deleteStockItemRow,
   findStockItem,
+  listActiveStockItems,
   saveStockItems,
 } from "@db/repositories/stockRepository";
 import { subtractQuantity } from "@domain/stock/quantity";
@@ -38,6 +39,25 @@ export function consumeStockItem(session: Session, id: string) {
   return changeActiveItem(session, id, (item) => endItem(session, item, "consumed"));
 }
 
+/** Consumes those of `ids` that are still active, all or none. */
+export function consumeStockItems(
+  session: Session,
+  ids: readonly string[],
+): Promise<StockChange[]> {
+  return session.database.runInTransaction(async (transaction) => {
+    const items = await listActiveStockItems(transaction, { kind: "ids", ids });
+    const changes = items.map((before) => ({
+      before,
+      after: endItem(session, before, "consumed"),
+    }));
+    await saveStockItems(
+      transaction,
+      changes.map(({ after }) => after),
+    );
+    return changes;
+  });
+}
+
 /** Lowers the quantity by exactly `usedQuantity`. Reaching zero consumes the item. */
 export function consumeStockQuantity(session: Session, id: string, usedQuantity: string) {
   return changeActiveItem(session, id, (item) => {
@@ -55,6 +75,13 @@ export function deleteStockItem(session: Session, id: string) {
   return changeActiveItem(session, id, () => null);
 }
 
-export function undoStockChange({ database }: Session, { before }: StockChange): Promise<void> {
-  return saveStockItems(database, [before]);
+export function undoStockChanges(session: Session, changes: readonly StockChange[]): Promise<void> {
+  return saveStockItems(
+    session.database,
+    changes.map(({ before }) => before),
+  );
+}
+
+export function undoStockChange(session: Session, change: StockChange): Promise<void> {
+  return undoStockChanges(session, [change]);
 }

@@ -9,8 +9,8 @@ beforeEach(async () => {
   session = await createTestSession();
 });
 
-async function suggestNames(text: string) {
-  return (await suggestStockNames(session.database, text, "en")).map(({ name }) => name);
+function suggestNames(text: string) {
+  return suggestStockNames(session.database, text, "en");
 }
 
 describe("suggestStockNames", () => {

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { getDueDate } from "@domain/expiry/expiryState";
+import type { StockItem } from "@domain/stock/stockItem";
+import { useFormatters } from "@hooks/useFormatters";
+import { useToday } from "@hooks/useToday";
+
+/** A row's second line: "4 · use by 12 Jan", or with `showsLocation` "Fridge · 4 · opened". */
+export function useStockItemDetails(item: StockItem, showsLocation: boolean): string {
+  const { t } = useTranslation();
+  const { formatDate, formatQuantity, formatRelativeDay } = useFormatters();
+  const today = useToday();
+
+  function describeDueDate(): string | null {
+    const dueDate = getDueDate(item);
+    if (dueDate === null) return null;
+    const date = formatDate(dueDate, today);
+    if (dueDate === item.useWithinDate) return t("stock.row.useWithin", { date });
+    if (item.isDateEstimated) return t("stock.row.estimated", { date });
+    const isDateInBadge = formatRelativeDay(dueDate, today) === date;
+    return isDateInBadge ? null : t(`stock.row.${item.dateType}`, { date });
+  }
+
+  const parts = [
+    showsLocation && t(`common.locations.${item.location}`),
+    formatQuantity(item.quantity, item.unit),
+    item.thawedDate !== null && t("stock.row.thawed"),
+    item.thawedDate === null && item.openedDate !== null && t("stock.row.opened"),
+    !showsLocation && describeDueDate(),
+  ];
+  return parts.filter(Boolean).join(" · ");
+}

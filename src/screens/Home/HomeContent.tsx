@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { AdSlot } from "@components/ads/AdSlot";
+import { FloatingAction } from "@components/buttons/FloatingAction";
+import { Row } from "@components/layout/Flex";
+import { ScrollContent } from "@components/layout/ScrollContent";
+import { ToBuyTile } from "@components/lists/ToBuyTile";
+import { RecallAlertCard } from "@components/recalls/RecallAlertCard";
+import { useRecallBadgeCount } from "@hooks/useRecallBadgeCount";
+import type { HomeSummary } from "@workflows/stock/readHomeSummary";
+
+import { ConflictCard } from "./components/ConflictCard";
+import { UseFirstSection } from "./components/UseFirstSection";
+
+export function HomeContent({ summary, onScan }: { summary: HomeSummary; onScan: () => void }) {
+  const { t } = useTranslation();
+  const hasWarning = useRecallBadgeCount() > 0 || summary.conflicts.length > 0;
+  return (
+    <>
+      <ScrollContent hasFloatingAction>
+        <RecallAlertCard />
+        <ConflictCard conflicts={summary.conflicts} />
+        <UseFirstSection summary={summary} />
+        <Row isWrapping align="stretch" gap="md">
+          <ToBuyTile />
+        </Row>
+        {hasWarning ? null : <AdSlot />}
+      </ScrollContent>
+      <FloatingAction icon="barcode-scan" label={t("common.actions.scan")} onPress={onScan} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Executor } from "@db/Database";
+import { hasStockHistory } from "@db/repositories/stockHistoryRepository";
+import { countActiveStockItems, listActiveStockItems } from "@db/repositories/stockRepository";
+import { addCalendarDays, type CalendarDate } from "@domain/date/calendarDate";
+import type { StockItem } from "@domain/stock/stockItem";
+
+import {
+  readStockConflicts,
+  readStockEntries,
+  type StockConflict,
+  type StockEntry,
+} from "./readStockEntries";
+
+const SOON_ENTRY_COUNT = 3;
+
+export type HomeSummary = {
+  hasHistory: boolean;
+  activeCount: number;
+  expiredCount: number;
+  soonCount: number;
+  /** The first few of the items that `soonCount` counts. */
+  soonEntries: StockEntry[];
+  /** The first item due after the warning window. */
+  nextItem: StockItem | null;
+  conflicts: StockConflict[];
+};
+
+export async function readHomeSummary(
+  executor: Executor,
+  today: CalendarDate,
+  warnDays: number,
+): Promise<HomeSummary> {
+  const expired = { kind: "due", lastDate: addCalendarDays(today, -1) } as const;
+  const soon = {
+    kind: "due",
+    firstDate: today,
+    lastDate: addCalendarDays(today, warnDays),
+  } as const;
+  const later = { kind: "due", firstDate: addCalendarDays(today, warnDays + 1) } as const;
+  const [nextItem = null] = await listActiveStockItems(executor, later, { limit: 1, offset: 0 });
+  return {
+    hasHistory: await hasStockHistory(executor),
+    activeCount: await countActiveStockItems(executor, { kind: "all" }),
+    expiredCount: await countActiveStockItems(executor, expired),
+    soonCount: await countActiveStockItems(executor, soon),
+    soonEntries: await readStockEntries(executor, soon, { limit: SOON_ENTRY_COUNT, offset: 0 }),
+    nextItem,
+    conflicts: await readStockConflicts(executor),
+  };
+}
