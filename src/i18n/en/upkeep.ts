@@ -1,1 +1,61 @@
-export const upkeep = {} as const;
+export const upkeep = {
+  foodPicker: {
+    label: "Kind of food",
+    description: "Sets how long it keeps, and which recipes use it",
+    none: "Not set",
+    search: "Search foods",
+    clear: "None of these",
+    prompt: "Type a food, such as “yogurt” or “leeks”.",
+    noMatch: "No food has that name. Try a more general word.",
+  },
+  review: {
+    title: "Past their date",
+    progress: "{{position}} of {{total}}",
+    stillHere: "Still here",
+    changeDate: "Change the date",
+    advice: {
+      use_by: {
+        title: "Past its use-by date",
+        message: "Don’t eat it, even if it looks and smells fine.",
+      },
+      best_before: {
+        title: "Past its best-before date",
+        message: "It’s often still good. Look at it and smell it first.",
+      },
+      use_within: {
+        title: "Opened or thawed a while ago",
+        message: "That’s longer than it usually keeps. If in doubt, throw it away.",
+      },
+      estimated_use_by: {
+        title: "This date is an estimate",
+        message: "This food spoils quickly. Go by the date on the pack.",
+      },
+      estimated_best_before: {
+        title: "This date is an estimate",
+        message: "If it’s still here, it gets until {{date}}.",
+      },
+    },
+    finishedTitle: "All checked",
+    finishedMessage: "Your stock matches your shelves again.",
+    emptyTitle: "Nothing is past its date",
+    emptyMessage: "When something is, you can sort it out here in one go.",
+    openWaste: "See what you waste",
+  },
+  waste: {
+    title: "Food waste",
+    usedShare: "used, not wasted",
+    nothingDiscarded: "thrown away so far",
+    period: "In the last {{count}} months",
+    byMonth: "Month by month",
+    chartCaption: "Each bar counts items. Above it is the share that you used.",
+    monthSummary: "{{month}}. Used: {{consumed}}. Thrown away: {{discarded}}.",
+    mostDiscarded: "Thrown away most",
+    outOf: "Thrown away: {{discarded}} of {{total}}",
+    tip: "Buy less of these, or freeze some while they’re fresh.",
+    noWasteTitle: "Nothing thrown away",
+    noWasteMessage: "Every item was used up. Keep it going.",
+    emptyTitle: "Nothing to count yet",
+    emptyMessage: "Mark food as used or thrown away, and see here how much of it you save.",
+    openStock: "Go to your stock",
+  },
+} as const;

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+
+import { RADII, SPACING, TONES, type Tone } from "@constants/theme";
+import { useTheme } from "@contexts/ThemeContext";
+import { useFormatters } from "@hooks/useFormatters";
+
+import { Column } from "../layout/Flex";
+import { Text } from "../typography/Text";
+
+type OutcomeCountProps = { count: number; label: string; tone: Tone };
+
+/** A tinted figure, such as "12 Used". Several share a wrapping `Row` equally. */
+export function OutcomeCount({ count, label, tone }: OutcomeCountProps) {
+  const { colors } = useTheme();
+  const { formatNumber } = useFormatters();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}, ${formatNumber(count)}`}
+      align="center"
+      style={[styles.tile, { backgroundColor: colors[background] }]}
+    >
+      <Text variant="heading" color={foreground} isTabular>
+        {formatNumber(count)}
+      </Text>
+      <Text variant="secondaryStrong" color={foreground} align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: "30%", padding: SPACING.md, borderRadius: RADII.thumbnail },
+});
