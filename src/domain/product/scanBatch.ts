@@ -2,7 +2,9 @@ import Decimal from "decimal.js";
 
 import type { ProductSummary } from "./product";
 import { MAX_QUANTITY } from "../input/fieldSchemas";
+import type { DietaryProfile } from "../profile/profile";
 import type { MatchKind } from "../recalls/recallMatch";
+import { getSafetyVerdict, type SafetyVerdict } from "../safety/verdict";
 import { stockDraftSchema, type StockDraft, type StockItem } from "../stock/stockItem";
 
 /** One stored line of the batch. */
@@ -53,4 +55,12 @@ export function mergeWithStockItem(
     quantity:
       item.unit === "pcs" ? Decimal.max(item.quantity, draft.quantity).toFixed() : item.quantity,
   };
+}
+
+export function getRowVerdict({ product }: ScanBatchRow, profile: DietaryProfile): SafetyVerdict {
+  return getSafetyVerdict(product ? product.analysis : "pending", profile);
+}
+
+export function hasWarning(row: ScanBatchRow, profile: DietaryProfile): boolean {
+  return row.recallKind !== null || getRowVerdict(row, profile).status === "conflict";
 }

@@ -5,7 +5,7 @@ export const product: Translation<typeof source> = {
   unnamed: "Producto sin nombre",
   barcode: "Código de barras {{barcode}}",
   actions: {
-    addToStock: "Añadir a mis existencias",
+    addToStock: "Añadir al inventario",
     addToList: "A mi lista",
     recordPrice: "Anotar precio",
     scanNext: "Escanear otro producto",

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@components/buttons/Button";
+import { OfflineChip } from "@components/feedback/OfflineChip";
+import { Screen } from "@components/layout/Screen";
+import { ScrollContent } from "@components/layout/ScrollContent";
+import { SectionHeader } from "@components/layout/SectionHeader";
+import { StackHeader } from "@components/layout/StackHeader";
+import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
+import type { LookupState } from "@domain/product/lookupState";
+import type { Product } from "@domain/product/product";
+
+import { LookupNotice } from "./components/LookupNotice";
+import { ProductFields } from "./components/ProductFields";
+import { useProductForm } from "./hooks/useProductForm";
+import { ProductLoading } from "./ProductLoading";
+
+type ProductUnresolvedProps = {
+  product: Product;
+  lookupState: Exclude<LookupState, "found">;
+  onRetry: () => void;
+};
+
+/** A barcode with no facts and no name: says why, and offers the manual form. */
+export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnresolvedProps) {
+  const { t } = useTranslation();
+  const form = useProductForm(product);
+
+  // A retry must not hide what the user is typing.
+  if (lookupState === "loading" && !form.isDirty) {
+    return <ProductLoading barcode={product.barcode} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={product.barcode}
+          actions={<OfflineChip hasRequestFailed={lookupState === "offline"} />}
+        />
+      }
+      footer={
+        <Button
+          label={t("product.actions.saveManual")}
+          isBusy={form.isSaving}
+          onPress={form.save}
+        />
+      }
+    >
+      <ScrollContent>
+        <LookupNotice lookupState={lookupState} onRetry={onRetry} />
+        <ProductRecallNotice subject={product} />
+        <SectionHeader title={t("product.manual.title")} />
+        <ProductFields form={form} />
+      </ScrollContent>
+    </Screen>
+  );
+}

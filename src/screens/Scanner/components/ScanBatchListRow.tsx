@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "@components/buttons/IconButton";
+import { Row } from "@components/layout/Flex";
+import { ListRow } from "@components/layout/ListRow";
+import { ProductThumbnail } from "@components/product/ProductThumbnail";
+import { RecallBadge } from "@components/recalls/RecallBadge";
+import { SafetyBadge } from "@components/safety/SafetyBadge";
+import { ExpiryBadge } from "@components/stock/ExpiryBadge";
+import { useProfile } from "@contexts/ProfileContext";
+import { getRowVerdict, type ScanBatchRow } from "@domain/product/scanBatch";
+import { hasPlaceholderName } from "@domain/stock/stockItem";
+import { useLookupState } from "@hooks/products";
+import { useFormatters } from "@hooks/useFormatters";
+
+export function ScanBatchListRow({ row, onEdit }: { row: ScanBatchRow; onEdit: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const { formatQuantity } = useFormatters();
+  const { draft, product, matchingItem, recallKind } = row;
+  const { barcode } = row.entry;
+  const lookupState = useLookupState(barcode, product?.lookupStatus);
+
+  const isSinglePiece = draft.unit === "pcs" && draft.quantity === "1";
+  const details = [
+    hasPlaceholderName(draft)
+      ? t(`scanner.batch.status.${lookupState === "found" ? "unknown" : lookupState}`)
+      : t(`common.locations.${draft.location}`),
+    isSinglePiece ? null : formatQuantity(draft.quantity, draft.unit),
+    matchingItem ? t("scanner.batch.updatesItem") : null,
+  ];
+
+  return (
+    <ListRow
+      leading={
+        <ProductThumbnail barcode={barcode} foodId={draft.foodId} category={draft.category} />
+      }
+      title={draft.name}
+      subtitle={details.filter(Boolean).join(" · ")}
+      value={draft.expiryDate === null ? null : <ExpiryBadge item={draft} />}
+      action={
+        <IconButton
+          variant="plain"
+          icon="information-outline"
+          label={t("scanner.batch.openProduct", { name: draft.name })}
+          onPress={() => navigation.navigate("Product", { barcode })}
+        />
+      }
+      onPress={onEdit}
+    >
+      <Row isWrapping gap="xs">
+        <RecallBadge kind={recallKind} />
+        <SafetyBadge verdict={getRowVerdict(row, profile)} />
+      </Row>
+    </ListRow>
+  );
+}
