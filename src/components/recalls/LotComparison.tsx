@@ -4,11 +4,13 @@ import { StyleSheet } from "react-native";
 
 import { RADII, SPACING, type ColorName } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
+import { hasLotDetails } from "@domain/recalls/recall";
 import type { StockMatch } from "@domain/recalls/recallMatch";
 import { useFormatters } from "@hooks/useFormatters";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
-import { describeLotDates, describeLotText, formatRecallDate } from "@i18n/recallTexts";
+import { formatRecallDate } from "@i18n/recallTexts";
 
+import { LotSummary } from "./LotSummary";
 import { Column, Row } from "../layout/Flex";
 import { Text } from "../typography/Text";
 
@@ -20,30 +22,32 @@ export function LotComparison({ match: { item, lots } }: { match: StockMatch }) 
   const formatters = useFormatters();
   const isCompact = useIsCompactLayout();
   const ownDate = item.isDateEstimated ? null : item.expiryDate;
-  const describedLots = lots.filter((lot) => lot.lotText ?? lot.startDate);
+  const describedLots = lots.filter(hasLotDetails);
   const hiddenLotCount = describedLots.length - MAX_LOT_COUNT;
   const Container = isCompact ? Column : Row;
   return (
     <Container gap="sm" align="stretch">
       <Panel title={t("recalls.match.yours")} isFlexible={!isCompact}>
-        <LotLines
-          lot={item.lot ? t("recalls.match.lot", { lot: item.lot }) : t("recalls.match.noOwnLot")}
-          dates={ownDate ? formatRecallDate(formatters, ownDate) : t("recalls.match.noOwnDate")}
-        />
+        <Column>
+          <Text variant="secondaryStrong">
+            {item.lot ? t("recalls.match.lot", { lot: item.lot }) : t("recalls.match.noOwnLot")}
+          </Text>
+          <Text variant="secondary">
+            {ownDate ? formatRecallDate(formatters, ownDate) : t("recalls.match.noOwnDate")}
+          </Text>
+        </Column>
       </Panel>
       <Panel title={t("recalls.match.recalled")} titleColor="danger" isFlexible={!isCompact}>
         {describedLots.slice(0, MAX_LOT_COUNT).map((lot, index) => (
-          <LotLines
-            key={index}
-            lot={lot.lotText && describeLotText(t, lot.lotText)}
-            dates={describeLotDates(t, formatters, lot)}
-          />
+          <LotSummary key={index} lot={lot} />
         ))}
         {describedLots.length === 0 ? (
-          <LotLines lot={null} dates={t("recalls.match.noLots")} />
+          <Text variant="secondary">{t("recalls.match.noLots")}</Text>
         ) : null}
         {hiddenLotCount > 0 ? (
-          <LotLines lot={t("recalls.match.moreLots", { count: hiddenLotCount })} dates={null} />
+          <Text variant="secondaryStrong" color="danger">
+            {t("recalls.match.moreLots", { count: hiddenLotCount })}
+          </Text>
         ) : null}
       </Panel>
     </Container>
@@ -69,15 +73,6 @@ function Panel({ title, titleColor = "textSecondary", isFlexible, children }: Pa
         {title}
       </Text>
       {children}
-    </Column>
-  );
-}
-
-function LotLines({ lot, dates }: { lot: string | null; dates: string | null }) {
-  return (
-    <Column>
-      {lot ? <Text variant="secondaryStrong">{lot}</Text> : null}
-      {dates ? <Text variant="secondary">{dates}</Text> : null}
     </Column>
   );
 }

@@ -1,7 +1,12 @@
-import type { AllergenId, DateType } from "@data/vocabulary";
+import { startOfISOWeek } from "date-fns";
+
+import type { AllergenId, DateType, ProfileAllergenId } from "@data/vocabulary";
 
 import type { RecallCategory, RecallInstruction, RecallRisk } from "./recallVocabulary";
-import type { CalendarDate } from "../date/calendarDate";
+import { normalizeBarcode } from "../barcode/barcode";
+import { toCalendarDate, toLocalInstant, type CalendarDate } from "../date/calendarDate";
+import type { DietaryProfile } from "../profile/profile";
+import { findViolations } from "../safety/dietRules";
 
 /** One line of a notice's product identification. Any field may be missing. */
 export type RecallLot = {
@@ -67,4 +72,32 @@ export type StoredRecall = Recall & FeedRecall;
 
 export function getPublicationDate({ publishedAt }: { publishedAt: string }): CalendarDate {
   return publishedAt.slice(0, 10);
+}
+
+/** Returns the Monday of the publication week. A date in the future counts as `today`. */
+export function getPublicationWeek(recall: RecallSummary, today: CalendarDate): CalendarDate {
+  const date = getPublicationDate(recall);
+  return toCalendarDate(startOfISOWeek(toLocalInstant(date < today ? date : today)));
+}
+
+/** `false` for a line that holds only a code. */
+export function hasLotDetails({ lotText, startDate }: RecallLot): boolean {
+  return lotText !== null || startDate !== null;
+}
+
+/** Every code to compare with a pack: those listed, as published, then those in free text. */
+export function listPrintedCodes({ lots, barcodes }: Recall): string[] {
+  const listedCodes = [...new Set(lots.flatMap(({ code }) => code ?? []))];
+  const listedBarcodes = listedCodes.map(normalizeBarcode);
+  return [...listedCodes, ...barcodes.filter((barcode) => !listedBarcodes.includes(barcode))];
+}
+
+/** The allergens of `profile` that the reason of `recall` names. */
+export function listAvoidedAllergens(
+  recall: RecallSummary,
+  profile: DietaryProfile,
+): ProfileAllergenId[] {
+  return findViolations(recall.allergenIds, profile).flatMap(({ rule }) =>
+    rule.kind === "allergen" ? rule.id : [],
+  );
 }

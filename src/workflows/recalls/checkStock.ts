@@ -14,6 +14,7 @@ import {
   replaceMatches,
   type MatchRecord,
 } from "@db/repositories/recallMatchRepository";
+import { getRecallSyncState } from "@db/repositories/recallSyncStateRepository";
 import type { CheckedItem } from "@db/schemas/recallMatchRows";
 import { getFoodName, isFoodId } from "@domain/catalog/food";
 import { toCalendarDate, type CalendarDate } from "@domain/date/calendarDate";
@@ -23,6 +24,7 @@ import {
   type StockCoverage,
   type StockMatch,
 } from "@domain/recalls/recallMatch";
+import type { RecallSyncState } from "@domain/recalls/recallSync";
 
 import type { Session } from "../session";
 
@@ -78,11 +80,12 @@ export async function checkQueuedItems({ database, services, signal }: Session):
   }
 }
 
-export type StockCheck = StockCoverage & { matches: StockMatch[] };
+export type StockCheck = StockCoverage & { matches: StockMatch[]; syncState: RecallSyncState };
 
 /** Finishes the pending checks first, so that an empty result is never ahead of the matcher. */
 export async function readStockCheck(session: Session, today: CalendarDate): Promise<StockCheck> {
+  const syncState = await getRecallSyncState(session.database);
   await checkQueuedItems(session);
   const matches = await getStockMatches(session.database, today);
-  return { matches, ...(await getStockCoverage(session.database)) };
+  return { matches, syncState, ...(await getStockCoverage(session.database)) };
 }
