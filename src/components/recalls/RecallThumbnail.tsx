@@ -12,9 +12,11 @@ import teddyBear from "@iconify-icons/fluent-emoji-flat/teddy-bear";
 
 import { isProviderUrl } from "@api/httpClient";
 import type { ColorName } from "@constants/theme";
+import { identifyName } from "@domain/catalog/identifyName";
 import type { RecallSummary } from "@domain/recalls/recall";
 import type { RecallCategory } from "@domain/recalls/recallVocabulary";
 
+import { getFoodIllustration } from "../food/getFoodIllustration";
 import type { IllustrationSource } from "../media/Illustration";
 import { Thumbnail } from "../media/Thumbnail";
 
@@ -36,8 +38,9 @@ export function findRecallPhotoUrl({ imageUrl }: RecallSummary): string | null {
   return imageUrl !== null && isProviderUrl(imageUrl) ? imageUrl : null;
 }
 
-function selectIllustration({ category }: RecallSummary): IllustrationSource {
-  return CATEGORY_ILLUSTRATIONS[category];
+function selectIllustration({ category, title }: RecallSummary): IllustrationSource {
+  const foodId = category === "food" ? identifyName(title, "fr").foodId : null;
+  return foodId ? getFoodIllustration(foodId) : CATEGORY_ILLUSTRATIONS[category];
 }
 
 type RecallThumbnailProps = { recall: RecallSummary; size?: number; background?: ColorName };

@@ -1,0 +1,52 @@
+import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
+import {
+  buildBarcodeRecord,
+  buildRecord,
+  RECALLED_BARCODE,
+  syncFeed,
+} from "@test/helpers/recallFixtures";
+
+import { getRecallFeedPage, type RecallFeedFilter } from "./recallRepository";
+
+const NO_FILTER: RecallFeedFilter = { category: null, searchText: "" };
+
+let session: TestSession;
+
+beforeEach(async () => {
+  session = await createTestSession();
+  await syncFeed(session, [
+    buildRecord("cream", 0, { libelle: "crème fraîche 30%", marque_produit: "val fleuri" }),
+    buildBarcodeRecord("eggs", 0, { libelle: "œufs frais" }),
+    buildRecord("toy", -1, { libelle: "dînette crème", sous_categorie_produit: "jouets" }),
+  ]);
+});
+
+async function listIds(filter: Partial<RecallFeedFilter>) {
+  const recalls = await getRecallFeedPage(session.database, { ...NO_FILTER, ...filter }, null, 30);
+  return recalls.map(({ id }) => id);
+}
+
+it("continues a page between two recalls published at the same time", async () => {
+  const [firstRecall] = await getRecallFeedPage(session.database, NO_FILTER, null, 1);
+  const nextPage = await getRecallFeedPage(session.database, NO_FILTER, firstRecall!, 5);
+  expect([firstRecall, ...nextPage].map((recall) => recall?.id)).toEqual(["eggs", "cream", "toy"]);
+});
+
+it("filters by category", async () => {
+  expect(await listIds({ category: "toys" })).toEqual(["toy"]);
+});
+
+it("combines a search with a category", async () => {
+  expect(await listIds({ category: "food", searchText: "cre" })).toEqual(["cream"]);
+});
+
+it.each([
+  ["CRE", ["cream", "toy"]],
+  ["oeuf", ["eggs"]],
+  ["fleuri creme", ["cream"]],
+  [RECALLED_BARCODE, ["eggs"]],
+  ["%", ["cream"]],
+  ["_", []],
+])("finds %p", async (searchText, expectedIds) => {
+  expect(await listIds({ searchText })).toEqual(expectedIds);
+});

@@ -1,0 +1,45 @@
+import { formatLotText, formatRecallName, formatRecallText, formatRecallTitle } from "./recallText";
+
+describe("formatRecallText", () => {
+  it("starts each sentence with a capital", () => {
+    expect(formatRecallText("la vis se détache. évitez l'usage.")).toBe(
+      "La vis se détache. Évitez l’usage.",
+    );
+  });
+
+  it("starts no sentence after an abbreviation", () => {
+    expect(formatRecallText("présence de e. coli")).toBe("Présence de e. coli");
+  });
+
+  it("turns the provider's separators into lines", () => {
+    expect(formatRecallText("• brie¤¤•\tcomté|tomme")).toBe("Brie\nComté\nTomme");
+  });
+});
+
+describe("formatRecallTitle", () => {
+  it("restores acronyms and separates units", () => {
+    expect(formatRecallTitle({ title: "tomme  aop 250gr,", brand: null })).toBe(
+      "Tomme AOP 250\u00a0g",
+    );
+  });
+
+  it("capitalizes the brand inside the title", () => {
+    expect(formatRecallTitle({ title: "brie val fleuri", brand: "val fleuri" })).toBe(
+      "Brie Val Fleuri",
+    );
+  });
+});
+
+describe("formatRecallName", () => {
+  it.each([
+    ["ferme des prés", "Ferme des Prés"],
+    ["l'étable d'éloi", "L’Étable d’Éloi"],
+    ["gaec du vallon¤kts", "GAEC du Vallon, KTS"],
+  ])("formats %p", (name, expectedName) => expect(formatRecallName(name)).toBe(expectedName));
+});
+
+describe("formatLotText", () => {
+  it("puts lot numbers in capitals", () => {
+    expect(formatLotText("lots 24a17 et b09")).toBe("Lots 24A17 et B09");
+  });
+});
