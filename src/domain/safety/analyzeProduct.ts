@@ -1,7 +1,7 @@
 import type { DietaryLabel, Substance } from "@data/safety/substances";
 import { LANGUAGES, type Language } from "@data/vocabulary";
 
-import { mergeFindings, toFindings } from "./findings";
+import { selectStrongest, summarizeMentions } from "./findings";
 import type { DataGap, Finding, ProductAnalysis } from "./productAnalysis";
 import {
   findDeclaredSubstances,
@@ -51,7 +51,7 @@ function analyzeText(
   const parsedText = parseText(text);
   const mentions = findMentions(parsedText).filter((item) => !isExcludedByLabel(item, labels));
   return {
-    findings: mergeFindings(toFindings(text, mentions)),
+    findings: summarizeMentions(text, mentions),
     namedSubstances: new Set(parsedText.terms.map(({ substance }) => substance)),
     isReadable: isReadable(parsedText, isDeclaredForeign),
     isOtherContent: isOtherContent(parsedText),
@@ -111,7 +111,7 @@ export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
 
   const hasReadText = texts.some((text) => text.isReadable);
   const names = [facts.name, ...Object.values(facts.localizedNames), facts.genericName];
-  const findings = mergeFindings([
+  const findings = selectStrongest([
     ...texts.flatMap((text) => text.findings),
     ...findDeclaredSubstances(facts),
     ...findUnnamedSubstances(facts, texts),

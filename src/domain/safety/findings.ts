@@ -15,28 +15,25 @@ function formatWords(printedWords: string): string {
     .replace(/^e(?=[ -]?\d)/, "E");
 }
 
-export function toFindings(text: string, mentions: Mention[]): Finding[] {
-  return mentions.map(({ substance, evidence, startOffset, endOffset }) => ({
-    substance,
-    evidence,
-    words: [formatWords(text.slice(startOffset, endOffset))],
-  }));
-}
-
-/** Keeps, for each substance, the strongest evidence and the first distinct words that give it. */
-export function mergeFindings(findings: Finding[]): Finding[] {
-  const merged = new Map<Substance, Finding>();
-  for (const finding of findings) {
-    const current = merged.get(finding.substance);
-    if (current?.evidence === finding.evidence) {
-      const words = [...new Set([...current.words, ...finding.words])];
-      merged.set(finding.substance, { ...current, words: words.slice(0, MAX_WORDS_PER_FINDING) });
-    } else if (
-      !current ||
-      EVIDENCE_KINDS.indexOf(finding.evidence) < EVIDENCE_KINDS.indexOf(current.evidence)
-    ) {
-      merged.set(finding.substance, finding);
+/** Keeps, for each substance, the first of the items with the strongest evidence. */
+export function selectStrongest<Item extends Mention | Finding>(items: Item[]): Item[] {
+  const strongestItems = new Map<Substance, Item>();
+  for (const item of items) {
+    const current = strongestItems.get(item.substance);
+    const rank = EVIDENCE_KINDS.indexOf(item.evidence);
+    if (!current || rank < EVIDENCE_KINDS.indexOf(current.evidence)) {
+      strongestItems.set(item.substance, item);
     }
   }
-  return [...merged.values()];
+  return [...strongestItems.values()];
+}
+
+/** Returns one finding per substance of `mentions`, with the first distinct words that prove it. */
+export function summarizeMentions(text: string, mentions: Mention[]): Finding[] {
+  return selectStrongest(mentions).map(({ substance, evidence }) => {
+    const words = mentions
+      .filter((mention) => mention.substance === substance && mention.evidence === evidence)
+      .map(({ startOffset, endOffset }) => formatWords(text.slice(startOffset, endOffset)));
+    return { substance, evidence, words: [...new Set(words)].slice(0, MAX_WORDS_PER_FINDING) };
+  });
 }

@@ -29,11 +29,17 @@ function isIngredientWord(token: Token): boolean {
 }
 
 /** Returns the share of the words of `text` that are English, French, Spanish or INCI ingredients. */
-export function measureRecognizedShare({ tokens, terms, markers }: ParsedText): number {
+function measureRecognizedShare({ tokens, terms, markers }: ParsedText): number {
   const roles = new Array<"term" | "marker" | null>(tokens.length).fill(null);
-  for (const { start, end } of markers) roles.fill("marker", start, end);
+
   for (const { start, end, isSupportedLanguage } of terms) {
     if (isSupportedLanguage) roles.fill("term", start, end);
+  }
+  // A negated word is left out with its marker: "Gluten-free" alone lists no ingredient.
+  for (const { start, end, value } of markers) {
+    const isNegationBefore = value === "negationBefore" || value === "listNegation";
+    const startIndex = value === "negationAfter" ? Math.max(0, start - 1) : start;
+    roles.fill("marker", startIndex, isNegationBefore ? end + 1 : end);
   }
   let wordCount = 0;
   let recognizedCount = 0;
