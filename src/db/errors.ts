@@ -15,3 +15,8 @@ export function isWrongKeyError(error: unknown): boolean {
 export function isDiskFullError(error: unknown): boolean {
   return hasMessage(error, "database or disk is full");
 }
+
+/** A row broke a constraint, or has a value of the wrong type for a STRICT table. */
+export function isConstraintError(error: unknown): boolean {
+  return hasMessage(error, "constraint failed") || hasMessage(error, "cannot store");
+}

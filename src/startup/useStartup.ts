@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 
-import type { EraseAndRestart } from "@contexts/EraseContext";
 import { DatabaseKeyError } from "@db/errors";
 import { getProfile } from "@db/repositories/profileRepository";
 import { selectLanguage } from "@domain/profile/profile";
@@ -14,7 +13,7 @@ type StartupState =
   | { status: "ready"; session: Session }
   | { status: "keyLost" | "unavailable" | "eraseFailed" };
 
-type StartupRequest = { erasesFirst: boolean; populate?: (session: Session) => Promise<void> };
+type StartupRequest = { erasesFirst: boolean };
 
 async function startApp(services: Services, request: StartupRequest): Promise<StartupState> {
   try {
@@ -24,7 +23,6 @@ async function startApp(services: Services, request: StartupRequest): Promise<St
   }
   try {
     const session = await openSession(services);
-    await request.populate?.(session);
     await i18n.changeLanguage((await getProfile(session.database)).language);
     return { status: "ready", session };
   } catch (error) {
@@ -42,14 +40,20 @@ export function useStartup(services: Services) {
     void startApp(services, request).then(setState);
   }, [request, services]);
 
+  useEffect(() => {
+    // Plaintext exports last until the next launch. A failure here is retried at the one after.
+    services.files.deleteTemporaryFiles().catch(() => undefined);
+  }, [services]);
+
   // The screens unmount first, so that none reads from the closing database.
   function restart(nextRequest: StartupRequest) {
     setState({ status: "opening" });
     setRequest(nextRequest);
   }
 
-  const eraseAndRestart: EraseAndRestart = (populate) => restart({ erasesFirst: true, populate });
-  const retry = () => restart({ ...request });
-
-  return { state, retry, eraseAndRestart };
+  return {
+    state,
+    retry: () => restart({ erasesFirst: state.status === "eraseFailed" }),
+    eraseAndRestart: () => restart({ erasesFirst: true }),
+  };
 }

@@ -1,13 +1,3 @@
-import { createElement } from "react";
-
-import type { AdProvider } from "@services/ads/AdProvider";
-
-/** The banner is a bare host `Text`, so that this module loads without React Native. */
-export const fakeAdProvider: AdProvider = {
-  showBanner: (personalised) =>
-    createElement("Text", null, personalised ? "Personalised test ad" : "Generic test ad"),
-};
-
 export function createFakeKeepAwake() {
   const activeTags = new Set<string>();
   return {

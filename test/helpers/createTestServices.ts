@@ -16,6 +16,7 @@ import { closeSession } from "@workflows/session";
 import { registerCleanup } from "./cleanup";
 import { createProviders } from "../../dev/providers/createProviders";
 import { createEmitter } from "../../dev/standIns/emitter";
+import { fakeAdProvider } from "../../dev/standIns/fakeAdProvider";
 import { createHttpStandIn } from "../../dev/standIns/httpStandIn";
 import { createNetworkStandIn } from "../../dev/standIns/networkStandIn";
 import { createNotificationStandIn } from "../../dev/standIns/notificationStandIn";
@@ -27,7 +28,6 @@ import {
   createFakeKeepAwake,
   createFakeLinks,
   createIdGenerator,
-  fakeAdProvider,
 } from "../fakes/fakeSystemServices";
 import { createNodeSqliteDriver } from "../fakes/nodeSqliteDriver";
 import { createPropsRecorder } from "../fakes/propsRecorder";

@@ -1,8 +1,8 @@
-import { ListRow } from "../layout/ListRow";
+import { IconRow } from "../layout/IconRow";
 import { RowGroup } from "../layout/RowGroup";
 import { Sheet } from "../layout/Sheet";
 import { SheetContent } from "../layout/SheetContent";
-import { Icon, type IconName } from "../media/Icon";
+import type { IconName } from "../media/Icon";
 
 type MenuItem = { label: string; icon: IconName; isDestructive?: boolean; onPress: () => void };
 
@@ -15,11 +15,11 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
       <SheetContent title={title}>
         <RowGroup>
           {items.map(({ label, icon, isDestructive, onPress }) => (
-            <ListRow
+            <IconRow
               key={label}
               title={label}
-              titleColor={isDestructive ? "danger" : "text"}
-              leading={<Icon name={icon} color={isDestructive ? "danger" : "primary"} />}
+icon={icon}
+isDestructive={isDestructive}
               onPress={() => {
                 onClose();
                 onPress();

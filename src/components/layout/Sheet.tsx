@@ -9,13 +9,20 @@ import { useAppDispatch } from "@redux/store";
 const [CloseSheetContext, useCloseSheet] = createRequiredContext<() => void>("CloseSheetContext");
 export { useCloseSheet };
 
+type SheetProps = {
+ children: ReactNode;
+ /** Omit it only for locked content. */
+ onClose?: () => void };
+
+function ignoreClose() {}
+
 /**
  * A bottom sheet, open while it is mounted. It closes when its screen loses focus.
  *
  * `children` is a component that renders `SheetContent`. It renders in a portal, one commit after
  * its parent, so the state of a text field must live in that component and not above `Sheet`.
  */
-export function Sheet({ children, onClose }: { children: ReactNode; onClose: () => void }) {
+export function Sheet({ children, onClose = ignoreClose }: SheetProps) {
   const dispatch = useAppDispatch();
   const navigation = use(NavigationContext);
 

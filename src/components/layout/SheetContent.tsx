@@ -27,6 +27,8 @@ type SheetContentProps = {
   footer?: ReactNode;
   /** Asks before the user closes the sheet. */
   hasUnsavedChanges?: boolean;
+  /** The user cannot close the sheet, as during a restore. */
+  isLocked?: boolean;
 };
 
 export function SheetContent({
@@ -36,6 +38,7 @@ export function SheetContent({
   children,
   footer,
   hasUnsavedChanges = false,
+  isLocked = false,
 }: SheetContentProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
@@ -45,6 +48,7 @@ export function SheetContent({
   const bodyRef = useRef<View>(null);
 
   function requestClose() {
+    if (isLocked) return;
     Keyboard.dismiss();
     if (hasUnsavedChanges) setIsConfirmingClose(true);
     else closeSheet();
@@ -78,7 +82,7 @@ export function SheetContent({
   );
 
   return (
-    <SheetFrame label={title} canDragToClose={!hasUnsavedChanges} onRequestClose={requestClose}>
+    <SheetFrame label={title} canDragToClose={!hasUnsavedChanges && !isLocked} onRequestClose={requestClose}>
       <Row gap="md" style={styles.header}>
         {isCompact ? null : leading}
         <Column isFlexible>
@@ -91,7 +95,7 @@ export function SheetContent({
             </Text>
           ) : null}
         </Column>
-        <IconButton icon="close" label={t("common.actions.close")} onPress={requestClose} />
+        {isLocked ? null : <IconButton icon="close" label={t("common.actions.close")} onPress={requestClose} />}
       </Row>
       <ScrollView
         ref={scrollViewRef}

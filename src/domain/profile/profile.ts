@@ -49,3 +49,11 @@ export function createDefaultProfile(deviceLocale: DeviceLocale): Profile {
 export function hasDietaryRules({ allergens, diet }: DietaryProfile): boolean {
   return allergens.length > 0 || diet !== "none";
 }
+
+/** The allergens and the diet of `current` that `replacement` lacks. */
+export function findDroppedRules(current: DietaryProfile, replacement: DietaryProfile) {
+  return {
+    allergens: current.allergens.filter((allergen) => !replacement.allergens.includes(allergen)),
+    diet: current.diet === "none" || current.diet === replacement.diet ? null : current.diet,
+  };
+}

@@ -8,12 +8,22 @@ import { EmptyState } from "@components/feedback/EmptyState";
 import { Screen } from "@components/layout/Screen";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { useEraseAndRestart } from "@contexts/EraseContext";
+import { useServices } from "@contexts/ServicesContext";
+import { RestoreBackupFlow } from "@components/data/RestoreBackupFlow";
+import type { RestoreBackup } from "@hooks/userData";
+import { replaceLockedDatabase } from "@workflows/data/restoreBackup";
 
 /** Shown when the database file exists and no stored key opens it. */
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
+  const services = useServices();
   const eraseAndRestart = useEraseAndRestart();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  const restoreBackup: RestoreBackup = async (backup, onProgress) => {
+    await replaceLockedDatabase(services, backup, onProgress);
+    onRetry();
+  };
 
   return (
     <Screen>
@@ -24,6 +34,11 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
           title={t("startup.recovery.title")}
           message={t("startup.recovery.message")}
         >
+          <RestoreBackupFlow
+            replacedData="locked"
+            onRestore={restoreBackup}
+            renderTrigger={(pickBackup) => <Button label={t("data.restore.action")} onPress={pickBackup} />}
+          />
           <Button
             variant="secondary"
             label={t("startup.recovery.reset")}
@@ -37,7 +52,7 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
           title={t("startup.recovery.confirmTitle")}
           message={t("startup.recovery.confirmMessage")}
           confirmLabel={t("startup.recovery.confirm")}
-          onConfirm={() => eraseAndRestart()}
+          onConfirm={eraseAndRestart}
           onClose={() => setIsConfirmingReset(false)}
         />
       ) : null}

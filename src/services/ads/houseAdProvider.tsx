@@ -1,3 +1,0 @@
-import type { AdProvider } from "./AdProvider";
-
-export const houseAdProvider: AdProvider = { showBanner: () => null };
