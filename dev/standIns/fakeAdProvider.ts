@@ -1,5 +1,4 @@
 import megaphone from "@iconify-icons/fluent-emoji-flat/megaphone";
-
 import type { AdProvider } from "@services/ads/AdProvider";
 
 /** Its banner states which kind of ad was requested. */

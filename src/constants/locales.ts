@@ -9,5 +9,18 @@ export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
 
 /** ISO 4217 codes offered in Settings, beside the device's own currency. */
 export const CURRENCIES = [
-  "EUR", "GBP", "USD", "CHF", "CAD", "AUD", "NZD", "MXN", "ARS", "CLP", "COP", "PEN", "MAD", "XPF",
+  "EUR",
+  "GBP",
+  "USD",
+  "CHF",
+  "CAD",
+  "AUD",
+  "NZD",
+  "MXN",
+  "ARS",
+  "CLP",
+  "COP",
+  "PEN",
+  "MAD",
+  "XPF",
 ] as const;

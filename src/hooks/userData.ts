@@ -1,5 +1,5 @@
-import { getDataCounts } from "@db/repositories/backupRepository";
 import { useSession } from "@contexts/SessionContext";
+import { getDataCounts } from "@db/repositories/backupRepository";
 import type { InspectedBackup } from "@workflows/data/inspectBackup";
 import { restoreBackup } from "@workflows/data/restoreBackup";
 import type { ProgressListener } from "@workflows/data/types";
@@ -14,7 +14,10 @@ export function useDataCountsQuery() {
   });
 }
 
-export type RestoreBackup = (backup: InspectedBackup, onProgress: ProgressListener) => Promise<void>;
+export type RestoreBackup = (
+  backup: InspectedBackup,
+  onProgress: ProgressListener,
+) => Promise<void>;
 
 /** Rejects on failure; the restore sheet shows the cause. */
 export function useRestoreBackup(): RestoreBackup {

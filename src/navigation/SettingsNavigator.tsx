@@ -13,9 +13,11 @@ const Stack = createNativeStackNavigator<SettingsParamList>();
 export function SettingsNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-<Stack.Screen name="SettingsOverview" component={SettingsOverviewScreen} />
-<Stack.Screen name="DietarySettings" component={DietarySettingsScreen} />
-<Stack.Screen name="AdConsentSettings" component={AdConsentSettingsScreen} />
-<Stack.Screen name="DataSettings" component={DataSettingsScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-</Stack.Navigator>);}
+      <Stack.Screen name="SettingsOverview" component={SettingsOverviewScreen} />
+      <Stack.Screen name="DietarySettings" component={DietarySettingsScreen} />
+      <Stack.Screen name="AdConsentSettings" component={AdConsentSettingsScreen} />
+      <Stack.Screen name="DataSettings" component={DataSettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -4,13 +4,13 @@ import { match, P } from "ts-pattern";
 
 import type { RestoreBackup } from "@hooks/userData";
 
+import { ProgressContent } from "./ProgressContent";
+import { RestoreConfirmation, type ReplacedData } from "./RestoreConfirmation";
+import { useRestoreFlow } from "./useRestoreFlow";
 import { Button } from "../buttons/Button";
 import { Notice } from "../feedback/Notice";
 import { Sheet } from "../layout/Sheet";
 import { SheetContent } from "../layout/SheetContent";
-import { ProgressContent } from "./ProgressContent";
-import { RestoreConfirmation, type ReplacedData } from "./RestoreConfirmation";
-import { useRestoreFlow } from "./useRestoreFlow";
 
 type RestoreBackupFlowProps = {
   replacedData: ReplacedData;
@@ -19,7 +19,11 @@ type RestoreBackupFlowProps = {
   renderTrigger: (pickBackup: () => void) => ReactNode;
 };
 
-export function RestoreBackupFlow({ replacedData, onRestore, renderTrigger }: RestoreBackupFlowProps) {
+export function RestoreBackupFlow({
+  replacedData,
+  onRestore,
+  renderTrigger,
+}: RestoreBackupFlowProps) {
   const { t } = useTranslation();
   const { state, pickBackup, confirmRestore, close } = useRestoreFlow(onRestore);
 

@@ -70,7 +70,11 @@ export function RestoreConfirmation({ backup, replacedData, onConfirm }: Restore
             icon="delete-outline"
             isDestructive
             title={t("data.restore.replaces")}
-            subtitle={currentData ? currentData.counts && describeCounts(currentData.counts) : t("data.restore.lockedData")}
+            subtitle={
+              currentData
+                ? currentData.counts && describeCounts(currentData.counts)
+                : t("data.restore.lockedData")
+            }
           />
         )}
       </RowGroup>

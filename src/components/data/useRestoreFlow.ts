@@ -16,9 +16,9 @@ type RestoreState =
   | { step: "confirming"; backup: InspectedBackup }
   | { step: "failed"; fault: RestoreFault };
 
-function getRestoreFault(error: unknown): RestoreFault {
-  if (error instanceof BackupError) return error.fault;
-  return isDiskFullError(error) ? "diskFull" : "storage";
+function toFailedState(error: unknown): RestoreState {
+  if (error instanceof BackupError) return { step: "failed", fault: error.fault };
+  return { step: "failed", fault: isDiskFullError(error) ? "diskFull" : "storage" };
 }
 
 /** Pick, check, confirm, restore. It uses no session, since the recovery screen has none. */
@@ -32,7 +32,7 @@ export function useRestoreFlow(restoreBackup: RestoreBackup) {
   async function runStep(operation: () => Promise<RestoreState>): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
-    setState(await operation().catch((error) => ({ step: "failed", fault: getRestoreFault(error) })));
+    setState(await operation().catch(toFailedState));
     isBusyRef.current = false;
   }
 

@@ -18,8 +18,8 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
             <IconRow
               key={label}
               title={label}
-icon={icon}
-isDestructive={isDestructive}
+              icon={icon}
+              isDestructive={isDestructive}
               onPress={() => {
                 onClose();
                 onPress();

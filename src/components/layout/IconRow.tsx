@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { RADII, TONES } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 
-import { Icon, type IconName } from "../media/Icon";
 import { ListRow } from "./ListRow";
+import { Icon, type IconName } from "../media/Icon";
 
 type IconRowProps = {
   icon: IconName;

@@ -10,9 +10,10 @@ const [CloseSheetContext, useCloseSheet] = createRequiredContext<() => void>("Cl
 export { useCloseSheet };
 
 type SheetProps = {
- children: ReactNode;
- /** Omit it only for locked content. */
- onClose?: () => void };
+  children: ReactNode;
+  /** Omit it only for locked content. */
+  onClose?: () => void;
+};
 
 function ignoreClose() {}
 

@@ -82,7 +82,11 @@ export function SheetContent({
   );
 
   return (
-    <SheetFrame label={title} canDragToClose={!hasUnsavedChanges && !isLocked} onRequestClose={requestClose}>
+    <SheetFrame
+      label={title}
+      canDragToClose={!hasUnsavedChanges && !isLocked}
+      onRequestClose={requestClose}
+    >
       <Row gap="md" style={styles.header}>
         {isCompact ? null : leading}
         <Column isFlexible>
@@ -95,7 +99,9 @@ export function SheetContent({
             </Text>
           ) : null}
         </Column>
-        {isLocked ? null : <IconButton icon="close" label={t("common.actions.close")} onPress={requestClose} />}
+        {isLocked ? null : (
+          <IconButton icon="close" label={t("common.actions.close")} onPress={requestClose} />
+        )}
       </Row>
       <ScrollView
         ref={scrollViewRef}

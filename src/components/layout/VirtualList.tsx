@@ -1,10 +1,14 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { Ref } from "react";
 
 import { SPACING } from "@constants/theme";
 
 import { FLOATING_ACTION_CLEARANCE } from "../buttons/FloatingAction";
 
-type VirtualListProps<Item> = FlashListProps<Item> & { hasFloatingAction?: boolean };
+type VirtualListProps<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
+  hasFloatingAction?: boolean;
+};
 
 /** A recycling list with the page margins. */
 export function VirtualList<Item>({ hasFloatingAction, ...props }: VirtualListProps<Item>) {

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import type { Executor } from "../Database";
+import type { RowPage } from "./backupRepository";
 import { booleanColumnSchema } from "../schemas/columns";
 import { listItemRowSchema, priceRecordRowSchema, storeRowSchema } from "../schemas/shoppingRows";
 import { stockItemRowSchema } from "../schemas/stockItemRow";
-import type { RowPage } from "./backupRepository";
 
 const PAGE_SIZE = 100;
 
@@ -24,7 +24,9 @@ function defineExportSource<Item>(
   const columns = [`${table}.rowid AS row_id`, `${table}.*`, extraColumns].filter(Boolean);
   return {
     async countRows(executor) {
-      const [row] = await executor.getAll(`SELECT count(*) AS total FROM ${table} WHERE ${condition}`);
+      const [row] = await executor.getAll(
+        `SELECT count(*) AS total FROM ${table} WHERE ${condition}`,
+      );
       return z.object({ total: z.int() }).parse(row).total;
     },
     async getPage(executor, afterRowId) {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { productCorrectionRowSchema, productRowSchema } from "./productRows";
 import { profileRowSchema } from "./profileRow";
-import { recallAnswerRowSchema, recallNotificationRowSchema } from "./recallRows";
+import { recallAnswerRowSchema, recallNotificationRowSchema } from "./recallMatchRows";
 import {
   listItemHistoryRowSchema,
   listItemRowSchema,

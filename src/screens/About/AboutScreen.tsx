@@ -71,7 +71,12 @@ export function AboutScreen() {
             />
           ))}
         </RowGroup>
-        <Text variant="secondary" color="textSecondary" align="center" style={{ marginTop: SPACING.xl }}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          align="center"
+          style={{ marginTop: SPACING.xl }}
+        >
           Cellier {Constants.expoConfig?.version}
         </Text>
       </ScrollContent>

@@ -15,7 +15,10 @@ export function AdConsentSettingsScreen() {
   return (
     <Screen header={<StackHeader title={t("ads.title")} />}>
       <ScrollContent gap="lg">
-        <AdConsentForm value={adConsent} onChange={(answer) => updateProfile({ adConsent: answer })} />
+        <AdConsentForm
+          value={adConsent}
+          onChange={(answer) => updateProfile({ adConsent: answer })}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -15,7 +15,10 @@ import { StepHeading } from "./components/StepHeading";
 
 export function DietStep({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation();
-  const [dietaryProfile, setDietaryProfile] = useState<DietaryProfile>({ allergens: [], diet: "none" });
+  const [dietaryProfile, setDietaryProfile] = useState<DietaryProfile>({
+    allergens: [],
+    diet: "none",
+  });
   const { mutate: completeFirstRun, isPending } = useCompleteFirstRunMutation();
   const hasRules = hasDietaryRules(dietaryProfile);
 

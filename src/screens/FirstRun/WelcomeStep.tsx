@@ -16,8 +16,8 @@ import { Icon } from "@components/media/Icon";
 import { Text } from "@components/typography/Text";
 import { LANGUAGE_OPTIONS } from "@constants/locales";
 import { useProfile } from "@contexts/ProfileContext";
-import { useRestoreBackup } from "@hooks/userData";
 import { useUpdateProfileMutation } from "@hooks/profile";
+import { useRestoreBackup } from "@hooks/userData";
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();
@@ -32,7 +32,12 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
         replacedData="none"
         onRestore={restoreBackup}
         renderTrigger={(pickBackup) => (
-          <Button variant="plain" size="small" label={t("data.restore.action")} onPress={pickBackup} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t("data.restore.action")}
+            onPress={pickBackup}
+          />
         )}
       />
     </>

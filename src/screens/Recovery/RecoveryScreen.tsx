@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@components/buttons/Button";
+import { RestoreBackupFlow } from "@components/data/RestoreBackupFlow";
 import { ConfirmSheet } from "@components/feedback/ConfirmSheet";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { Screen } from "@components/layout/Screen";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { useEraseAndRestart } from "@contexts/EraseContext";
 import { useServices } from "@contexts/ServicesContext";
-import { RestoreBackupFlow } from "@components/data/RestoreBackupFlow";
 import type { RestoreBackup } from "@hooks/userData";
 import { replaceLockedDatabase } from "@workflows/data/restoreBackup";
 
@@ -37,7 +37,9 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }) {
           <RestoreBackupFlow
             replacedData="locked"
             onRestore={restoreBackup}
-            renderTrigger={(pickBackup) => <Button label={t("data.restore.action")} onPress={pickBackup} />}
+            renderTrigger={(pickBackup) => (
+              <Button label={t("data.restore.action")} onPress={pickBackup} />
+            )}
           />
           <Button
             variant="secondary"

@@ -51,7 +51,9 @@ export async function exportCsvArchive(
   session: Session,
   onProgress: ProgressListener,
 ): Promise<ExportedFile> {
-  const file = await session.services.files.createExportFile(buildFileName(session, "export", "zip"));
+  const file = await session.services.files.createExportFile(
+    buildFileName(session, "export", "zip"),
+  );
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;

@@ -5,8 +5,8 @@ import type { Profile } from "@domain/profile/profile";
 import type { Clock } from "@services/clock/Clock";
 import type { PickedFile } from "@services/files/FileService";
 
-import type { ProgressListener } from "./types";
 import { readBackupHeader, readBackupRows, type BackupRow } from "./readBackup";
+import type { ProgressListener } from "./types";
 
 /** A file that has been validated whole, and what it holds. */
 export type InspectedBackup = {

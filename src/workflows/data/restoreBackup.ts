@@ -9,8 +9,8 @@ import type { Services } from "@services/Services";
 import { requestReminderPermission } from "../reminders/requestReminderPermission";
 import { closeSession, openSession, type Session } from "../session";
 import type { InspectedBackup } from "./inspectBackup";
-import type { ProgressListener } from "./types";
 import { readBackupRows, type BackupRow } from "./readBackup";
+import type { ProgressListener } from "./types";
 
 const DELETE_BATCH_SIZE = 200;
 

@@ -10,7 +10,9 @@ export function StepHeading({ illustration, title }: StepHeadingProps) {
   const isCompact = useIsCompactLayout();
   return (
     <Row gap="lg">
-      {isCompact ? null : <Thumbnail illustration={illustration} size={72} background="primaryTint" />}
+      {isCompact ? null : (
+        <Thumbnail illustration={illustration} size={72} background="primaryTint" />
+      )}
       <Text role="heading" variant="heading">
         {title}
       </Text>

@@ -19,7 +19,11 @@ export function DisplaySettings() {
     value,
     label: t(`settings.themes.${value}`),
   }));
-  const currencyCodes = new Set([getDeviceLocale().currencyCode ?? currency, ...CURRENCIES, currency]);
+  const currencyCodes = new Set([
+    getDeviceLocale().currencyCode ?? currency,
+    ...CURRENCIES,
+    currency,
+  ]);
   const currencyOptions = [...currencyCodes].map((value) => {
     const namedCode = CURRENCIES.find((code) => code === value);
     return { value, label: namedCode ? t(`settings.currencies.${namedCode}`) : value };
