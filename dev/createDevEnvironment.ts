@@ -1,6 +1,8 @@
+import { getProfile } from "@db/repositories/profileRepository";
 import { navigationRef } from "@navigation/navigationRef";
 import type { CameraService } from "@services/camera/CameraService";
 import type { Services } from "@services/Services";
+import { syncRecalls } from "@workflows/recalls/syncRecalls";
 import { openSession } from "@workflows/session";
 import type { AxiosAdapter } from "axios";
 
@@ -100,9 +102,15 @@ export function createDevEnvironment(platform: Services, clock: AdjustableClock)
     getSession,
     loadSampleData: async () => seedKitchen(await getSession()),
     /** Opens the scanner if no camera is showing, and reports `barcode` to it. */
-    scanBarcode(barcode: string) {
-      if (!camera.isPreviewMounted()) navigationRef.navigate("Scanner");
+    async scanBarcode(barcode: string) {
+      const { hasCompletedFirstRun } = await getProfile((await getSession()).database);
+      if (!hasCompletedFirstRun) throw new Error("Finish the first run before scanning.");
+      if (!camera.isPreviewMounted()) navigationRef.navigate("Scanner", undefined, { pop: true });
       camera.simulateScan(barcode);
+    },
+    async publishFixedRecall() {
+      providers.rappelConso.publishFixedRecall();
+      await syncRecalls(await getSession());
     },
   };
 }

@@ -1,18 +1,13 @@
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 
 import { LANGUAGES } from "@data/vocabulary";
 
+import { runExpoCli } from "../scripts/runExpoCli";
+
 type ManifestElement = { $: Record<string, string> };
 
 // Runs every config plugin as `expo prebuild` does, without writing the native projects.
-const config = JSON.parse(
-  execFileSync(
-    process.execPath,
-    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
-    { encoding: "utf8", env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
-  ),
-);
+const config = JSON.parse(runExpoCli(["config", "--type", "introspect", "--json"]));
 const { android, ios } = config._internal.modResults;
 
 function getElementNames(elements: ManifestElement[], state: "kept" | "removed"): string[] {

@@ -2,7 +2,7 @@ import type { PermissionStatus } from "@services/permission";
 import { useSyncExternalStore } from "react";
 import { ScrollView, StyleSheet, Text } from "react-native";
 
-import { MENU_COLORS, MenuButton, MenuChoice, MenuSection, MenuTaskButton } from "./MenuControls";
+import { MENU_COLORS, MenuChoice, MenuSection, MenuTaskButton } from "./MenuControls";
 import { TimeSections } from "./TimeSections";
 import type { DevEnvironment } from "../createDevEnvironment";
 import type { DevSettings } from "../devSettings";
@@ -30,9 +30,9 @@ export function DevMenu({ environment, onRequestClose }: DevMenuProps) {
     environment.services.appState.simulateForeground();
   }
 
-  function scanSample(barcode: string) {
+  async function scanSample(barcode: string) {
+    await environment.scanBarcode(barcode);
     onRequestClose?.();
-    environment.scanBarcode(barcode);
   }
 
   return (
@@ -42,10 +42,11 @@ export function DevMenu({ environment, onRequestClose }: DevMenuProps) {
       </Text>
       <MenuSection title="Sample data">
         <MenuTaskButton label="Load a kitchen" run={environment.loadSampleData} />
+        <MenuTaskButton label="Publish the fixed recall" run={environment.publishFixedRecall} />
       </MenuSection>
       <MenuSection title="Scan a barcode">
         {SCANNER_SAMPLES.map(({ barcode, label }) => (
-          <MenuButton key={barcode} label={label} onPress={() => scanSample(barcode)} />
+          <MenuTaskButton key={barcode} label={label} run={() => scanSample(barcode)} />
         ))}
       </MenuSection>
       <MenuChoice

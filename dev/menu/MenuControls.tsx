@@ -66,7 +66,7 @@ export function MenuTaskButton({ label, run }: { label: string; run: () => Promi
   return (
     <>
       <MenuButton label={label + suffix} onPress={runTask} />
-      {errorMessage && <MenuNote>{errorMessage}</MenuNote>}
+      {errorMessage ? <MenuNote>{errorMessage}</MenuNote> : null}
     </>
   );
 }

@@ -3,8 +3,6 @@ import type { Clock } from "@services/clock/Clock";
 import { createOpenFoodFactsStandIn } from "./openFoodFactsStandIn";
 import { createRappelConsoStandIn } from "./rappelConsoStandIn";
 
-export type Providers = ReturnType<typeof createProviders>;
-
 export function createProviders(clock: Clock) {
   return {
     openFoodFacts: createOpenFoodFactsStandIn(clock),

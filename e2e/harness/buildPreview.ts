@@ -1,7 +1,8 @@
-import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
+
+import { runExpoCli } from "../../scripts/runExpoCli";
 
 export const PREVIEW_DIRECTORY = resolve("dev/dist");
 
@@ -28,10 +29,6 @@ export function buildPreview(): void {
   if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, "utf8") === inputHash) return;
 
   console.log("Building the browser preview");
-  const exportArguments = ["--platform", "web", "--no-minify", "--output-dir", "dist", "dev"];
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...exportArguments], {
-    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: ["ignore", "ignore", "inherit"],
-  });
+  runExpoCli(["export", "--platform", "web", "--no-minify", "--output-dir", "dist", "dev"]);
   writeFileSync(HASH_PATH, inputHash);
 }
