@@ -37,7 +37,7 @@ export const TAG_RULES: { storage: Storage; tags: string }[] = [
   { storage: OTHER, tags: "pet-food dog-and-cat-food cat-food dog-food open-pet-food-facts" },
   { storage: HOUSEHOLD, tags: "detergents cleaning-products household-products" },
   { storage: HYGIENE, tags: "hygiene hair face body makeup soaps open-beauty-facts" },
-  { storage: FROZEN, tags: "ice-creams-and-sorbets ice-creams sorbets" },
+  { storage: FROZEN, tags: "ice-creams-and-sorbets ice-creams sorbets fries" },
   {
     storage: GROCERY,
     tags: `baby-foods canned-foods dried-products dried-meals soups instant-noodles rusks toasts
@@ -45,12 +45,15 @@ export const TAG_RULES: { storage: Storage; tags: string }[] = [
       condensed-milks evaporated-milks milk-powders coconut-milks-and-creams plant-based-creams
       dessert-mixes baking-mixes compotes breakfast-cereals biscuits chocolates confectioneries
       bars salty-snacks sweet-spreads oilseed-purees sweeteners lemon-juice pickles meal-kits dates
-      mackerel-fillets anchovy-fillets bread-pretzels`,
+      bread-pretzels salted-snacks fruits-puree-without-sugar-added`,
   },
+  { storage: FRESH_MEAT, tags: "smoked-fishes" },
+  // With a barcode and no other tag, these fish are sold in tins.
+  { storage: GROCERY, tags: "sardines mackerels tunas anchovy-fillets" },
   {
     storage: CHILLED_GROCERY,
     tags: `sandwiches prepared-salads pizzas-pies-and-quiches fresh-pasta stuffed-pastas gnocchi
-      pie-dough meat-alternatives meat-analogues tofu hummus`,
+      pie-dough meat-alternatives meat-analogues tofu hummus tiramisu`,
   },
   {
     storage: DAIRY,

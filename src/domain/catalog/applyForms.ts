@@ -1,7 +1,7 @@
 import { match } from "ts-pattern";
 
 import type { FoodForm } from "@data/catalog/foodDefinition";
-import type { Food } from "@data/catalog/foods";
+import { FOODS, type Food } from "@data/catalog/foods";
 import { FROZEN, GROCERY, type Storage } from "@data/catalog/storage";
 
 import { getFood, getFoodLineage, isEdible } from "./food";
@@ -26,12 +26,21 @@ function isPerishable({ category, location }: Storage): boolean {
   return location === "fridge" || category === "produce";
 }
 
-/** A kind inherits the variants of its generic food: tinned chicken thighs are tinned chicken. */
+function hasAnimalOrigin({ category }: Storage): boolean {
+  return category === "meat" || category === "dairy";
+}
+
+/** A kind inherits the variants of its generic food: dried raspberries are dried fruit. */
 function findVariant(food: Food, form: FoodForm): Food | null {
   const variantId = getFoodLineage(food.id)
     .map((id) => getFood(id).variantIds[form])
     .find((id) => id !== undefined);
   return variantId ? getFood(variantId) : null;
+}
+
+/** Smoked salmon is smoked already. */
+function isVariantInForm(food: Food, form: FoodForm): boolean {
+  return FOODS.some(({ variantIds }) => variantIds[form] === food.id);
 }
 
 function freeze({ food }: Candidate): Candidate {
@@ -45,6 +54,8 @@ function applyForm(candidate: Candidate, form: FoodForm): Candidate {
   const { food, storage } = candidate;
   const variant = food && findVariant(food, form);
   if (variant) return { food: variant, storage: variant };
+
+  if (food && isVariantInForm(food, form)) return candidate;
 
   const aisleOnly = { food: null, storage };
   const shelfStable = { food: null, storage: GROCERY };
@@ -69,10 +80,6 @@ function applyForm(candidate: Candidate, form: FoodForm): Candidate {
       isPantryGrocery ? { food: null, storage: { ...storage, location: "fridge" } } : candidate,
     )
     .exhaustive();
-}
-
-function hasAnimalOrigin({ category }: Storage): boolean {
-  return category === "meat" || category === "dairy";
 }
 
 export function applyForms(candidate: Candidate, forms: FoodForm[]): Candidate {

@@ -16,6 +16,7 @@ const NON_FOOD_STORAGES: Record<Exclude<ProductType, "food">, Storage> = {
   product: HOUSEHOLD,
 };
 
+const PROCESSED_NOVA_GROUP = 3;
 const ULTRA_PROCESSED_NOVA_GROUP = 4;
 const MAX_PLAIN_INGREDIENT_COUNT = 3;
 
@@ -29,9 +30,9 @@ const UNREADABLE_NAME: ParsedName = {
 /** Brands are removed unless they are the whole name, since many are food words ("Le Chat"). */
 function removeBrands(name: string, brands: string[]): string {
   const brandWords = new Set(brands.flatMap(splitWords));
-  const words = name
-    .split(/\s+/)
-    .filter((word) => !splitWords(word).every((part) => brandWords.has(part)));
+  const isBrandWord = (parts: string[]) =>
+    parts.length > 0 && parts.every((part) => brandWords.has(part));
+  const words = name.split(/\s+/).filter((word) => !isBrandWord(splitWords(word)));
   return words.length > 0 ? words.join(" ") : name;
 }
 
@@ -96,7 +97,10 @@ function identifyAisle(facts: ProductFacts, tags: TagReading, name: ParsedName):
   }
   const storage =
     tags.food ?? name.head?.storage ?? guessStorageFromTagText(facts.categoryTags) ?? GROCERY;
-  return applyForms({ food: null, storage }, forms);
+  // A processed product named after a fruit is a sweet, a purée or a pickle.
+  const isFlavourName =
+    storage.category === "produce" && (facts.novaGroup ?? 0) >= PROCESSED_NOVA_GROUP;
+  return applyForms({ food: null, storage: isFlavourName ? GROCERY : storage }, forms);
 }
 
 function identifyFood(facts: ProductFacts, tags: TagReading, name: ParsedName): Candidate {
@@ -106,7 +110,7 @@ function identifyFood(facts: ProductFacts, tags: TagReading, name: ParsedName): 
   const candidate = applyForms({ food, storage: food }, [...tags.forms, ...name.forms]);
   // A food outside the product's aisle is only its flavour or one of its ingredients.
   const isInAisle = candidate.storage.category === aisle.storage.category;
-  if (!candidate.food || (tags.storage && !isInAisle)) return aisle;
+  if (!candidate.food || !isInAisle) return aisle;
   const isVariant = candidate.food !== food;
   return isVariant || food.isCompound || isPlainFood(food, facts, name)
     ? candidate

@@ -50,6 +50,20 @@ function hasUnknownComplement(tokens: Token[]): boolean {
   );
 }
 
+/** In "biscuits au beurre frais" only the butter is fresh; freezing and canning cover the whole. */
+function listHeadForms(tokens: Token[]): FoodForm[] {
+  const complementIndex = tokens.findIndex(
+    (token, index) => token.kind === "link" && tokens[index + 1]?.kind === "noun",
+  );
+  return tokens.flatMap((token, index) => {
+    if (token.kind !== "form") return [];
+    const isInComplement = complementIndex > 0 && index > complementIndex;
+    return !isInComplement || token.form === "frozen" || token.form === "canned"
+      ? [token.form]
+      : [];
+  });
+}
+
 export function parseName(name: string, preferredLanguage: Language): ParsedName {
   const tokens = name.split(CLAUSE_SEPARATOR).flatMap((clause) => {
     const tokenized = tokenizeName(clause, preferredLanguage);
@@ -59,7 +73,7 @@ export function parseName(name: string, preferredLanguage: Language): ParsedName
   const head =
     selectHead(nouns) ?? tokens.find((token): token is Noun => token.kind === "cut") ?? null;
 
-  const forms = tokens.flatMap((token) => (token.kind === "form" ? [token.form] : []));
+  const forms = listHeadForms(tokens);
   const hasFlavour = nouns.some(
     (noun) => noun !== head && !isKindOf(head?.food ?? null, noun.food),
   );

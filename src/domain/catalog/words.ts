@@ -13,18 +13,17 @@ export function getContentWords(text: string): string[] {
   );
 }
 
+function removeSuffix(word: string, letter: string): string {
+  return word.length > MIN_STEM_LENGTH && word.endsWith(letter) ? word.slice(0, -1) : word;
+}
+
 /**
  * Gives the singular and plural of a folded word the same key in all three languages:
  * berry and berries, chou and choux, nuez and nueces.
  */
 export function stemWord(word: string): string {
-  let stem = word;
-  if (stem.length > MIN_STEM_LENGTH && (stem.endsWith("s") || stem.endsWith("x"))) {
-    stem = stem.slice(0, -1);
-  }
-  while (stem.length > MIN_STEM_LENGTH && (stem.endsWith("e") || stem.endsWith("s"))) {
-    stem = stem.slice(0, -1);
-  }
+  const singular = word.endsWith("ss") ? word : removeSuffix(removeSuffix(word, "s"), "x");
+  const stem = removeSuffix(singular, "e");
   if (stem.endsWith("y")) return `${stem.slice(0, -1)}i`;
   return stem.endsWith("z") ? `${stem.slice(0, -1)}c` : stem;
 }

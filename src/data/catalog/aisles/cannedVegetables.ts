@@ -155,7 +155,7 @@ export const CANNED_VEGETABLES = {
   },
   gherkins: {
     ...GROCERY,
-    en: "Gherkins, pickles, dill pickles, cornichons",
+    en: "Gherkins, pickles, dill pickles, kosher dills, cornichons",
     fr: "Cornichons",
     es: "Pepinillos",
     tags: "gherkins pickled-cucumbers",

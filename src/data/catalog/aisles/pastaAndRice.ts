@@ -5,7 +5,7 @@ export const PASTA_AND_RICE = {
   pasta: {
     ...GROCERY,
     en: "Pasta, egg pasta, dried pasta",
-    fr: "Pâtes, pâtes aux œufs",
+    fr: "Pâtes, pâtes aux œufs, pâtes aux œufs frais",
     es: "Pasta, pasta al huevo",
     tags: "dry-pastas durum-wheat-pasta cereal-pastas egg-pastas gluten-free-pasta",
     days: [730, 365, null],

@@ -31,7 +31,7 @@ export function OverdueAdvice({ item }: { item: StockItem }) {
       {...REASON_STYLES[reason]}
       title={t(`upkeep.review.advice.${reason}.title`)}
       message={t(`upkeep.review.advice.${reason}.message`, {
-        date: postponedDate && formatDate(postponedDate, today),
+        date: postponedDate ? formatDate(postponedDate, today) : "",
       })}
     />
   );
