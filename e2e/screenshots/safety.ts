@@ -55,7 +55,10 @@ export const scenarios: Scenarios = {
 
   async pending(app, capture) {
     await app.setDevSettings({ isOffline: true });
-    await openProduct(app, SAMPLE_BARCODES.wheatBread, { allergens: ["gluten"] });
+    await openProduct(app, SAMPLE_BARCODES.basmatiRice, { allergens: ["gluten"] });
+    await app.page.getByRole("textbox", { name: app.t("common.fields.name") }).fill("Basmati");
+    await app.page.getByRole("button", { name: app.t("product.actions.saveManual") }).click();
+    await app.page.getByText(app.t("safety.pending.title")).waitFor();
     await capture("not checked yet");
   },
 

@@ -52,7 +52,7 @@ it("puts several traces in one statement", () => {
   const record = { ingredients_text: "Rice. May contain sesame, peanuts." };
   expect(getLines(record, { allergens: ["sesame", "peanuts"] })).toEqual([
     "May contain sesame and peanuts",
-    "The pack warns of possible traces",
+    "Possible traces: sesame, peanuts",
   ]);
 });
 

@@ -28,13 +28,13 @@ function listSubstances(ids: (Substance | ProfileAllergenId)[], { t, formatList 
 
 /** Names the detail that quotes the words of `reason`. */
 function getQuoteKey({ evidence, severity, substance, label }: SafetyReason) {
-  if (evidence === "name") return "name";
+  if (evidence === "name" || evidence === "trace") return evidence;
   if (severity === "conflict" || label === "lactose_free") return "foundIn";
   return UNSTATED_ORIGIN_FLAGS.includes(substance) ? "unstatedOrigin" : "possible";
 }
 
-function isQuotable({ words, evidence }: SafetyReason): boolean {
-  return words.length > 0 && evidence !== "trace";
+function isQuotable({ words }: SafetyReason): boolean {
+  return words.length > 0;
 }
 
 function describeQuotes(reasons: SafetyReason[], wording: Wording): string[] {
@@ -53,7 +53,9 @@ function describeAllergen(
   const { t } = wording;
   const sentenceKey = reason.severity === "conflict" ? "safety.contains" : "safety.mayContain";
   const isLactoseFreeDairy = reason.label === "lactose_free" && reason.evidence === "ingredient";
-  const source = t(`safety.evidence.${reason.evidence === "trace" ? "traces" : "declared"}`);
+  const source = t(
+    `safety.evidence.${reason.evidence === "trace" ? "declaredTraces" : "declared"}`,
+  );
   return {
     title: isLactoseFreeDairy
       ? t("safety.lactoseFreeDairy")
@@ -107,7 +109,9 @@ function describeReasons(reasons: SafetyReason[], wording: Wording): Statement[]
       traces.map(({ substance }) => substance),
       wording,
     );
-    const details = [wording.t("safety.evidence.traces")];
+    const details = traces.every(isQuotable)
+      ? describeQuotes(traces, wording)
+      : [wording.t("safety.evidence.declaredTraces")];
     return [{ title: wording.t("safety.mayContain", substances), details }];
   });
 }

@@ -17,7 +17,7 @@ export type SafetyReason = Violation & Finding & { label: "gluten_free" | "lacto
 
 export type SafetyVerdict = {
   status: SafetyStatus;
-  /** Conflicts first, then cautions. */
+  /** Conflicts before cautions, and within each, allergens before the diet. */
   reasons: SafetyReason[];
   dataGap: DataGap | null;
   /** The profile's diet, if it needs a certification that no label confirms. */
@@ -71,6 +71,10 @@ function isRedundant(reason: SafetyReason, reasons: SafetyReason[]): boolean {
   );
 }
 
+function getRank({ severity, rule }: SafetyReason): number {
+  return (severity === "conflict" ? 0 : 2) + (rule.kind === "allergen" ? 0 : 1);
+}
+
 function findReasons(analysis: ProductAnalysis, profile: DietaryProfile): SafetyReason[] {
   const candidates = analysis.findings
     .flatMap((finding) =>
@@ -80,10 +84,7 @@ function findReasons(analysis: ProductAnalysis, profile: DietaryProfile): Safety
     )
     .filter((reason) => !isSettledByLabel(reason, analysis.labels));
   const reasons = candidates.filter((reason) => !isRedundant(reason, candidates));
-  return [
-    ...reasons.filter(({ severity }) => severity === "conflict"),
-    ...reasons.filter(({ severity }) => severity === "caution"),
-  ];
+  return reasons.sort((first, second) => getRank(first) - getRank(second));
 }
 
 function getStatus(verdict: Omit<SafetyVerdict, "status">): SafetyStatus {

@@ -71,7 +71,8 @@ export const safety = {
   evidence: {
     foundIn: "Found in: {{words}}",
     declared: "Listed for this product on Open Food Facts",
-    traces: "The pack warns of possible traces",
+    trace: "Possible traces: {{words}}",
+    declaredTraces: "The pack warns of possible traces",
     possible: "Worth checking: {{words}}",
     unstatedOrigin: "Origin not stated: {{words}}",
     name: "Its name mentions: {{words}}",

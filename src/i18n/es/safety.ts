@@ -73,7 +73,8 @@ export const safety: Translation<typeof source> = {
   evidence: {
     foundIn: "Aparece en: {{words}}",
     declared: "Indicado para este producto en Open Food Facts",
-    traces: "El envase advierte de posibles trazas",
+    trace: "Posibles trazas: {{words}}",
+    declaredTraces: "El envase advierte de posibles trazas",
     possible: "Conviene comprobar: {{words}}",
     unstatedOrigin: "Origen no indicado: {{words}}",
     name: "Su nombre menciona: {{words}}",

@@ -73,7 +73,8 @@ export const safety: Translation<typeof source> = {
   evidence: {
     foundIn: "Trouvé dans : {{words}}",
     declared: "Signalé pour ce produit sur Open Food Facts",
-    traces: "L’emballage signale des traces éventuelles",
+    trace: "Traces éventuelles : {{words}}",
+    declaredTraces: "L’emballage signale des traces éventuelles",
     possible: "À vérifier : {{words}}",
     unstatedOrigin: "Origine non précisée : {{words}}",
     name: "Son nom mentionne : {{words}}",

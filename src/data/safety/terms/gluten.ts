@@ -43,9 +43,10 @@ export const gluten: TermSet = {
     es: "harina, harina integral, sémola, pan, salvado, masa madre",
   },
   ambiguous: {
-    en: "oat, oatmeal, oatbran, oatflake, porridge, muesli, granola, brewer s yeast, brewers yeast",
-    fr: "avoine, levure de bière",
-    es: "avena, levadura de cerveza",
+    en: `oat, oat flake|flour|bran, oatmeal, oatbran, oatflake, porridge, muesli, granola,
+      brewer s yeast, brewers yeast`,
+    fr: "avoine, flocon|farine|son d avoine, levure de bière",
+    es: "avena, copo|harina|salvado de avena, levadura de cerveza",
   },
   lookAlikes: {
     en: `buck wheat, corn|maize gluten, ginger|root beer, bread fruit, bee bread, pizza sauce,

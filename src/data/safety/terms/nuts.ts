@@ -21,8 +21,8 @@ export const treeNuts: TermSet = {
     es: `fruto seco, fruto|fruta de|con cáscara, fruto cáscara, nuez, nueces, almendra, almendrado,
       avellana, anacardo, pistacho, alfóncigo, pacana, pecana, marañón, merey, cajú, mazapán,
       coquito de brasil, castaña de cajú|pará|brasil`,
-    latin: `amygdalus, prunus dulcis, corylus, juglans, anacardium, pistacia vera, bertholletia,
-      carya illinoinensis|illinoensis`,
+    latin: `amygdalus, prunus amygdalus, prunus amygdalus dulcis, prunus dulcis, corylus, juglans,
+      anacardium, pistacia vera, bertholletia, carya illinoinensis|illinoensis`,
   },
   prepared: {
     en: "praline, nougat, frangipane, baklava, amaretti",

@@ -105,6 +105,10 @@ describe("preparations", () => {
     expect(findInText(text)).toEqual([]);
   });
 
+  it("does not take another ingredient's brackets for the recipe", () => {
+    expect(findInText("chapelure et épices (poivre, ail)")).toEqual(["gluten"]);
+  });
+
   it.each(["gluten-free breadcrumbs", "chapelure sans gluten", "pan rallado sin gluten"])(
     "follows the claim in %j",
     (text) => {

@@ -1,7 +1,7 @@
 import { isAllergen, type Substance } from "@data/safety/substances";
 
 import type { TermMatch } from "./findTerms";
-import type { ParsedText } from "./parseText";
+import { isConjunction, type ParsedText } from "./parseText";
 import { findQualifiers, type Qualifier } from "./qualifiers";
 import { isWord, type Token } from "./tokenize";
 import { findTraceClauses } from "./traceClauses";
@@ -31,11 +31,24 @@ const SPECIES_SUBSTANCES: Substance[] = ["pork", "meat", "fish", "crustaceans", 
 
 /** How far, in tokens, a term looks for the words that modify it. */
 const CONTEXT_LENGTH = 8;
+const MAX_ADJECTIVE_COUNT = 4;
 
 /** Tells whether a list in brackets follows, as in "biscuit 20% (rice flour, sugar)". */
 function hasOwnIngredients(tokens: Token[], { end }: TermMatch): boolean {
-  const kinds = tokens.slice(end, end + 2 * CONTEXT_LENGTH).map(({ kind }) => kind);
-  return /^(word|number|%|\((number|%)+\))*[(:](word|number|%|\()+,/.test(kinds.join(""));
+  const followingTokens = tokens.slice(end, end + 2 * CONTEXT_LENGTH);
+  let depth = 0;
+  let adjectiveCount = 0;
+  for (const token of followingTokens) {
+    if (token.kind === ",") return depth > 0;
+    if (token.kind === "(") depth += 1;
+    if (token.kind === ")") depth -= 1;
+    if (depth < 0 || token.kind === ".") return false;
+    if (depth > 0 || !isWord(token)) continue;
+    // Past these, the brackets belong to another ingredient.
+    adjectiveCount += 1;
+    if (adjectiveCount > MAX_ADJECTIVE_COUNT || isConjunction(token)) return false;
+  }
+  return false;
 }
 
 function isWholeIngredient(tokens: Token[], { start, end }: TermMatch): boolean {
