@@ -4,7 +4,7 @@ import type { Language } from "../vocabulary";
 export const COURSES = ["main", "salad", "soup", "side", "breakfast", "dessert"] as const;
 export type Course = (typeof COURSES)[number];
 
-/** `tbsp` is 15 ml and `tsp` is 5 ml. */
+/** `tbsp` is 15 ml and `tsp` is 5 ml. Spanish has one word for a slice of ham and one for bread. */
 export const RECIPE_UNITS = [
   "g",
   "ml",
@@ -13,6 +13,7 @@ export const RECIPE_UNITS = [
   "tsp",
   "clove",
   "slice",
+  "breadSlice",
   "sprig",
   "pinch",
 ] as const;

@@ -26,7 +26,7 @@ function createEnglishRecipe(definition: RecipeDefinition, course: Course): Reci
 }
 
 async function loadRecipes(translator: Translator, language: Language): Promise<Recipe[]> {
-  const collection = await loadRecipeCollection();
+  const collection = loadRecipeCollection();
   const recipes = COURSES.flatMap((course) =>
     collection[course].map((definition) => createEnglishRecipe(definition, course)),
   );

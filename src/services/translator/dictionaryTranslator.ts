@@ -5,8 +5,8 @@ import type { Translator } from "./Translator";
 
 let dictionary: Map<string, DictionaryEntry> | undefined;
 
-async function buildDictionary(): Promise<Map<string, DictionaryEntry>> {
-  const definitions = Object.values(await loadRecipeCollection()).flat();
+function buildDictionary(): Map<string, DictionaryEntry> {
+  const definitions = Object.values(loadRecipeCollection()).flat();
   const entries = definitions.flatMap(({ title, steps }) => [title, ...steps]);
   return new Map(entries.map((entry) => [entry.en, entry]));
 }
@@ -14,7 +14,7 @@ async function buildDictionary(): Promise<Map<string, DictionaryEntry>> {
 /** Looks up whole titles and steps by their English text. */
 export const dictionaryTranslator: Translator = {
   async translate(texts, language) {
-    const entries = (dictionary ??= await buildDictionary());
+    const entries = (dictionary ??= buildDictionary());
     return texts.map((text) => {
       const entry = entries.get(text);
       if (!entry) throw new Error(`The dictionary has no entry for text "${text}"`);

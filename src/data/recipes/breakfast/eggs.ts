@@ -49,7 +49,7 @@ export const EGG_BREAKFASTS: RecipeDefinition[] = [
     ingredients: [
       ["egg", 4, "pcs"],
       ["smoked_salmon", 80, "g"],
-      ["sliced_bread", 2, "slice"],
+      ["sliced_bread", 2, "breadSlice"],
       ["butter", 20, "g"],
       ["chives", 5, "g"],
       ["black_pepper"],

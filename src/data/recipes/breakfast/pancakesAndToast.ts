@@ -82,7 +82,7 @@ export const PANCAKES_AND_TOAST: RecipeDefinition[] = [
     servings: 2,
     minutes: 15,
     ingredients: [
-      ["bread", 4, "slice"],
+      ["bread", 4, "breadSlice"],
       ["egg", 2, "pcs"],
       ["milk", 200, "ml"],
       ["sugar", 30, "g"],
@@ -151,7 +151,7 @@ export const PANCAKES_AND_TOAST: RecipeDefinition[] = [
     ingredients: [
       ["avocado", 2, "pcs"],
       ["radish", 80, "g"],
-      ["bread", 4, "slice"],
+      ["bread", 4, "breadSlice"],
       ["lime", 0.5, "pcs"],
       ["olive_oil", 1, "tbsp"],
       ["salt"],

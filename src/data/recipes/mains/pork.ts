@@ -167,7 +167,7 @@ export const PORK_DISHES: RecipeDefinition[] = [
       ["onion", 1, "pcs"],
       ["garlic", 1, "clove"],
       ["parsley", 10, "g"],
-      ["bread", 1, "slice"],
+      ["bread", 1, "breadSlice"],
       ["milk", 60, "ml"],
       ["olive_oil", 1, "tbsp"],
       ["salt"],

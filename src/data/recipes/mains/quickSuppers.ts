@@ -10,7 +10,7 @@ export const QUICK_SUPPERS: RecipeDefinition[] = [
     ingredients: [
       ["ham", 2, "slice"],
       ["emmental", 100, "g"],
-      ["sliced_bread", 4, "slice"],
+      ["sliced_bread", 4, "breadSlice"],
       ["creme_fraiche", 60, "g"],
       ["butter", 10, "g"],
       ["black_pepper"],

@@ -159,7 +159,7 @@ export const SEAFOOD_DISHES: RecipeDefinition[] = [
     ingredients: [
       ["canned_sardines", 120, "g"],
       ["cream_cheese", 80, "g"],
-      ["bread", 4, "slice"],
+      ["bread", 4, "breadSlice"],
       ["lemon", 0.5, "pcs"],
       ["chives", 5, "g"],
       ["black_pepper"],

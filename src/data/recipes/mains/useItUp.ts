@@ -48,7 +48,7 @@ export const USE_IT_UP_DISHES: RecipeDefinition[] = [
     servings: 2,
     minutes: 30,
     ingredients: [
-      ["bread", 3, "slice"],
+      ["bread", 3, "breadSlice"],
       ["tomato", 4, "pcs"],
       ["cucumber", 0.5, "pcs"],
       ["red_onion", 0.5, "pcs"],
@@ -124,7 +124,7 @@ export const USE_IT_UP_DISHES: RecipeDefinition[] = [
     servings: 4,
     minutes: 55,
     ingredients: [
-      ["bread", 6, "slice"],
+      ["bread", 6, "breadSlice"],
       ["camembert", 200, "g"],
       ["egg", 4, "pcs"],
       ["milk", 450, "ml"],

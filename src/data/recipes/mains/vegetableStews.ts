@@ -54,7 +54,7 @@ export const VEGETABLE_STEWS: RecipeDefinition[] = [
     ingredients: [
       ["spinach", 300, "g"],
       ["chickpeas", 400, "g"],
-      ["bread", 1, "slice"],
+      ["bread", 1, "breadSlice"],
       ["garlic", 3, "clove"],
       ["paprika", 1, "tsp"],
       ["cumin", 1, "tsp"],

@@ -84,7 +84,7 @@ export const MAIN_COURSE_SALADS: RecipeDefinition[] = [
     ingredients: [
       ["chicken_breast", 300, "g"],
       ["lettuce", 1, "pcs"],
-      ["bread", 2, "slice"],
+      ["bread", 2, "breadSlice"],
       ["parmesan", 30, "g"],
       ["yogurt", 80, "g"],
       ["anchovies", 10, "g"],

@@ -130,7 +130,7 @@ export const HEARTY_SOUPS: RecipeDefinition[] = [
     servings: 4,
     minutes: 30,
     ingredients: [
-      ["bread", 6, "slice"],
+      ["bread", 6, "breadSlice"],
       ["garlic", 6, "clove"],
       ["cured_ham", 80, "g"],
       ["egg", 4, "pcs"],
