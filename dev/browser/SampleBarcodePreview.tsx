@@ -1,10 +1,31 @@
 import type { CameraPreviewProps } from "@services/camera/CameraService";
-import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { SCANNER_SAMPLES } from "../providers/sampleProducts";
 import { createScanEvent } from "../standIns/scanEvent";
 
 const LABEL_WIDTH = 216;
+const MAX_LABEL_HEIGHT = 112;
+const TARGET_PADDING = 12;
+
+/** Follows the frame that the scanner draws over the preview, which starts at the window's top. */
+function useScanTargetBounds(): DOMRect | null {
+  const targetLabel = useTranslation().t("scanner.hint");
+  const [bounds, setBounds] = useState<DOMRect | null>(null);
+
+  useEffect(() => {
+    const targets = document.querySelectorAll(`[aria-label="${targetLabel}"]`);
+    const target = [...targets].at(-1);
+    if (!target?.parentElement) return;
+    const observer = new ResizeObserver(() => setBounds(target.getBoundingClientRect()));
+    observer.observe(target.parentElement);
+    return () => observer.disconnect();
+  }, [targetLabel]);
+
+  return bounds;
+}
 
 /** A decoration derived from the digits; it does not decode. */
 function Bars({ barcode }: { barcode: string }) {
@@ -22,9 +43,19 @@ function Bars({ barcode }: { barcode: string }) {
 
 /** Stands in for the camera on a computer that has none: a tap on a label scans it. */
 export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) {
+  const sideMargin = (useWindowDimensions().width - LABEL_WIDTH) / 2;
+  const { top, height } = useScanTargetBounds() ?? { top: 160, height: 160 };
+
   return (
     <View style={[styles.scene, isTorchOn && styles.litScene]}>
-      <ScrollView horizontal style={styles.labelList} contentContainerStyle={styles.labels}>
+      <ScrollView
+        horizontal
+        style={[styles.labelList, { top, height }]}
+        contentContainerStyle={[
+          styles.labels,
+          { paddingHorizontal: sideMargin, gap: sideMargin - 20 },
+        ]}
+      >
         {SCANNER_SAMPLES.map(({ barcode, label }) => (
           <Pressable
             key={barcode}
@@ -47,11 +78,19 @@ export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) 
 const styles = StyleSheet.create({
   scene: { position: "absolute", inset: 0, backgroundColor: "#3B3C31" },
   litScene: { backgroundColor: "#5E5F4C" },
-  labelList: { position: "absolute", top: 190, left: 0, right: 0 },
-  labels: { gap: 48, paddingHorizontal: 87 },
-  label: { width: LABEL_WIDTH, padding: 12, gap: 6, borderRadius: 6, backgroundColor: "#F2F2F0" },
+  labelList: { position: "absolute", left: 0, right: 0 },
+  labels: { alignItems: "center", paddingVertical: TARGET_PADDING },
+  label: {
+    width: LABEL_WIDTH,
+    height: "100%",
+    maxHeight: MAX_LABEL_HEIGHT,
+    padding: 12,
+    gap: 6,
+    borderRadius: 6,
+    backgroundColor: "#F2F2F0",
+  },
   pressedLabel: { opacity: 0.7 },
-  bars: { height: 64, flexDirection: "row", justifyContent: "space-between" },
+  bars: { flex: 1, flexDirection: "row", justifyContent: "space-between" },
   bar: { backgroundColor: "#1A1F1B" },
   caption: { color: "#1A1F1B", fontSize: 12, fontWeight: "600", textAlign: "center" },
 });

@@ -1,19 +1,17 @@
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 
 import { systemAppState } from "./systemAppState";
-import { createEmitter } from "../../../dev/standIns/emitter";
-
-const stateChanges = createEmitter<[AppStateStatus]>();
 
 jest
   .spyOn(AppState, "addEventListener")
-  .mockImplementation((_type, listener) => ({ remove: stateChanges.subscribe(listener) }));
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
 
 it("notifies only when the app becomes active", () => {
   const listener = jest.fn();
   systemAppState.subscribeToForeground(listener);
 
-  for (const state of ["inactive", "background", "active"] as const) stateChanges.emit(state);
+  for (const state of ["inactive", "background", "active"])
+    DeviceEventEmitter.emit("change", state);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -23,7 +21,7 @@ it("stops notifying after unsubscribing", () => {
   const unsubscribe = systemAppState.subscribeToForeground(listener);
 
   unsubscribe();
-  stateChanges.emit("active");
+  DeviceEventEmitter.emit("change", "active");
 
   expect(listener).not.toHaveBeenCalled();
 });

@@ -1,8 +1,16 @@
 import { createSystemClock } from "./createSystemClock";
-import { createEmitter } from "../../../dev/standIns/emitter";
 
-const foregroundEvents = createEmitter();
-const clock = createSystemClock({ subscribeToForeground: foregroundEvents.subscribe });
+const foregroundListeners = new Set<() => void>();
+const clock = createSystemClock({
+  subscribeToForeground(listener) {
+    foregroundListeners.add(listener);
+    return () => foregroundListeners.delete(listener);
+  },
+});
+
+function simulateForeground() {
+  foregroundListeners.forEach((listener) => listener());
+}
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-11T23:59:40Z") }));
 afterEach(() => jest.useRealTimers());
@@ -28,7 +36,7 @@ describe("subscribe", () => {
     const { tickTimes } = recordTicks();
 
     jest.setSystemTime(new Date("2027-01-12T08:15:10Z"));
-    foregroundEvents.emit();
+    simulateForeground();
     jest.advanceTimersByTime(60_000);
 
     expect(tickTimes).toEqual(["08:15:10", "08:16:00"]);
@@ -38,7 +46,7 @@ describe("subscribe", () => {
     const { tickTimes, unsubscribe } = recordTicks();
 
     unsubscribe();
-    foregroundEvents.emit();
+    simulateForeground();
     jest.advanceTimersByTime(90_000);
 
     expect(tickTimes).toEqual([]);
