@@ -26,6 +26,10 @@ export function useTicksLoadedQuery(listId: string) {
   return useTicksQuery(listId, () => true);
 }
 
+export function useIsTripStarted(listId: string): boolean {
+  return useTicksQuery(listId, (itemIds) => itemIds.length > 0).data ?? false;
+}
+
 /** Re-renders its caller only when this item's tick changes. */
 export function useIsItemTicked({ id, listId }: Pick<ListItem, "id" | "listId">): boolean {
   return useTicksQuery(listId, (itemIds) => itemIds.includes(id)).data ?? false;

@@ -9,6 +9,7 @@ import {
   type ListItemChanges,
 } from "@workflows/shopping/changeListItem";
 import { suggestListItems } from "@workflows/shopping/suggestListItems";
+import { tickScannedProduct } from "@workflows/shopping/tickScannedProduct";
 
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useSessionMutation } from "./useSessionMutation";
@@ -27,6 +28,12 @@ export function useListItemSuggestionsQuery(listId: string, typedName: string) {
 export function useAddListItemMutation(listId: string) {
   return useSessionMutation((session, request: ListItemRequest) =>
     addListItems(session, [request], { listId }),
+  );
+}
+
+export function useScanListItemMutation(listId: string) {
+  return useSessionMutation((session, barcode: string) =>
+    tickScannedProduct(session, listId, barcode),
   );
 }
 

@@ -6,6 +6,7 @@ import {
   PRICE_TABLES,
   readPriceIndexPage,
   readProductPrices,
+  type PriceIndexEntry,
 } from "@workflows/shopping/readPrices";
 
 import { useDatabaseQuery, usePagedDatabaseQuery } from "./useDatabaseQuery";
@@ -21,7 +22,7 @@ export function useProductPricesQuery({ barcode, name }: ProductReference) {
 }
 
 export function usePriceIndexQuery(searchText: string) {
-  return usePagedDatabaseQuery({
+  return usePagedDatabaseQuery<PriceIndexEntry>({
     queryKey: ["priceIndex", searchText],
     tables: PRICE_TABLES,
     keepsPreviousData: true,

@@ -7,9 +7,10 @@ import {
   getShoppingListSummaries,
   renameShoppingList,
 } from "@db/repositories/shoppingListRepository";
+import type { ShoppingList } from "@domain/shopping/shoppingList";
 import { selectListStore } from "@workflows/shopping/changeStores";
 import { createShoppingList } from "@workflows/shopping/createShoppingList";
-import { finishShoppingTrip } from "@workflows/shopping/finishShoppingTrip";
+import { finishShoppingTrip, type TripSummary } from "@workflows/shopping/finishShoppingTrip";
 import { LIST_CONTENT_TABLES, readListContent } from "@workflows/shopping/readListContent";
 import { shareShoppingList } from "@workflows/shopping/shareShoppingList";
 
@@ -38,9 +39,11 @@ export function useListContentQuery(listId: string) {
   });
 }
 
-export function useCreateShoppingListMutation() {
-  return useSessionMutation(({ database, services }, name: string | undefined) =>
-    createShoppingList(database, services, name),
+export function useCreateShoppingListMutation(onSuccess: (list: ShoppingList) => void) {
+  return useSessionMutation(
+    ({ database, services }, name: string | undefined) =>
+      createShoppingList(database, services, name),
+    { onSuccess },
   );
 }
 
@@ -50,12 +53,12 @@ export function useRenameShoppingListMutation(listId: string) {
   );
 }
 
-export function useDeleteShoppingListMutation(listId: string) {
-  return useSessionMutation(({ database }) => deleteShoppingList(database, listId));
+export function useDeleteShoppingListMutation(listId: string, onSuccess?: () => void) {
+  return useSessionMutation(({ database }) => deleteShoppingList(database, listId), { onSuccess });
 }
 
 export function useSelectListStoreMutation(listId: string) {
-  return useSessionMutation((session, storeName: string | null) =>
+  return useSessionMutation((session, storeName: string) =>
     selectListStore(session, listId, storeName),
   );
 }
@@ -70,6 +73,6 @@ export function useShareShoppingListMutation(listId: string) {
   });
 }
 
-export function useFinishShoppingTripMutation() {
-  return useSessionMutation(finishShoppingTrip);
+export function useFinishShoppingTripMutation(onSuccess: (summary: TripSummary) => void) {
+  return useSessionMutation(finishShoppingTrip, { onSuccess });
 }

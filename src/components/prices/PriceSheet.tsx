@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import type { PriceUnit } from "@domain/money/money";
 import type { PriceRecord } from "@domain/prices/priceRecord";
 import type { ProductReference } from "@domain/prices/productKey";
@@ -21,7 +23,9 @@ export function PriceSheet({ product, record, priceUnit = "pcs", onClose }: Pric
   const today = useToday();
   const likelyStore = useLikelyStoreQuery(today);
   // The form reads its initial values once, so a cached store must not be used while it reloads.
-  if (likelyStore.isFetching && !likelyStore.isFetchedAfterMount) return null;
+  const [isStoreLoaded, setIsStoreLoaded] = useState(false);
+  if (!isStoreLoaded && !likelyStore.isFetching) setIsStoreLoaded(true);
+  if (!isStoreLoaded) return null;
 
   const initialValues = record ?? {
     priceUnit,

@@ -11,3 +11,8 @@ export function calculateListTotal(
   );
   return { totalCents: calculateTotalCents(lines), unpricedCount: items.length - lines.length };
 }
+
+/** What one item costs, or `null` without a price. Totals are not sums of these rounded values. */
+export function calculateLineCents(item: Amount & { price: ItemPrice | null }): number | null {
+  return item.price && calculateListTotal([item]).totalCents;
+}

@@ -46,7 +46,6 @@ export const prices = {
     name: "Store name",
     choose: "Choose a store",
     change: "Store: {{name}}",
-    none: "No store",
     new: "New store",
     add: "Add a store",
     edit: "Edit store",

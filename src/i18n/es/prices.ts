@@ -49,7 +49,6 @@ export const prices: Translation<typeof source> = {
     name: "Nombre de la tienda",
     choose: "Elegir tienda",
     change: "Tienda: {{name}}",
-    none: "Ninguna tienda",
     new: "Nueva tienda",
     add: "Añadir tienda",
     edit: "Editar tienda",

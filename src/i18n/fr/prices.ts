@@ -49,7 +49,6 @@ export const prices: Translation<typeof source> = {
     name: "Nom du magasin",
     choose: "Choisir un magasin",
     change: "Magasin : {{name}}",
-    none: "Aucun magasin",
     new: "Nouveau magasin",
     add: "Ajouter un magasin",
     edit: "Modifier le magasin",

@@ -33,15 +33,15 @@ export function writeStore(
   });
 }
 
-/** Sets the store at which a list is shopped. A `storeName` of `null` clears it. */
+/** Sets the store at which a list is shopped. A store that does not exist yet is created. */
 export function selectListStore(
   { database, services }: Session,
   listId: string,
-  storeName: string | null,
+  storeName: string,
 ): Promise<void> {
   return database.runInTransaction(async (transaction) => {
-    const store = storeName === null ? null : await ensureStore(transaction, services, storeName);
-    await setShoppingListStore(transaction, listId, store?.id ?? null);
+    const store = await ensureStore(transaction, services, storeName);
+    await setShoppingListStore(transaction, listId, store.id);
   });
 }
 

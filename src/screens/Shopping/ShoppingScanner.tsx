@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@components/buttons/Button";
+import { ActionBar } from "@components/layout/ActionBar";
+import { BarcodeViewfinder } from "@components/scanner/BarcodeViewfinder";
+import { RADII, SPACING } from "@constants/theme";
+import { useTheme } from "@contexts/ThemeContext";
+import type { ListContent } from "@domain/shopping/listEntry";
+import { useScanListItemMutation } from "@hooks/listItems";
+import { useHardwareBack } from "@hooks/useHardwareBack";
+
+import { ItemPriceBar } from "./components/ItemPriceBar";
+import { ScanResult } from "./components/ScanResult";
+import { TripTotals } from "./components/TripTotals";
+
+const MAX_PANEL_HEIGHT_RATIO = 0.42;
+
+type ShoppingScannerProps = { content: ListContent; onClose: () => void };
+
+export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [isEditingPrice, setIsEditingPrice] = useState(false);
+  const scan = useScanListItemMutation(content.list.id);
+  const entry = content.entries.find(({ id }) => id === scan.data?.itemId);
+  const pricedEntry = isEditingPrice ? entry : undefined;
+  useHardwareBack(pricedEntry ? () => setIsEditingPrice(false) : onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { backgroundColor: colors.background }]}
+    >
+      <BarcodeViewfinder
+        isPaused={pricedEntry !== undefined}
+        coveredHeight={RADII.sheet}
+        onBarcode={(barcode) => {
+          setIsEditingPrice(false);
+          scan.mutate(barcode);
+        }}
+        onClose={onClose}
+      />
+      {pricedEntry ? null : (
+        <ScrollView
+          key={scan.variables}
+          contentContainerStyle={styles.panelContent}
+          style={[
+            styles.panel,
+            { maxHeight: height * MAX_PANEL_HEIGHT_RATIO, backgroundColor: colors.background },
+          ]}
+        >
+          <ScanResult
+            barcode={scan.isError ? undefined : scan.variables}
+            action={scan.data?.action}
+            entry={entry}
+            onEditPrice={() => setIsEditingPrice(true)}
+          />
+        </ScrollView>
+      )}
+      <ActionBar bottomInset={insets.bottom}>
+        {pricedEntry ? (
+          <ItemPriceBar
+            entry={pricedEntry}
+            storeId={content.list.storeId}
+            onClose={() => setIsEditingPrice(false)}
+          />
+        ) : (
+          <TripTotals
+            content={content}
+            action={
+              <Button variant="secondary" label={t("lists.scan.backToList")} onPress={onClose} />
+            }
+          />
+        )}
+      </ActionBar>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  panel: {
+    flexGrow: 0,
+    marginTop: -RADII.sheet,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  panelContent: { gap: SPACING.sm, padding: SPACING.lg },
+});

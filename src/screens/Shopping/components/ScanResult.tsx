@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+
+import { RowGroup } from "@components/layout/RowGroup";
+import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
+import { SafetyBanner } from "@components/safety/SafetyBanner";
+import { Text } from "@components/typography/Text";
+import { useProfile } from "@contexts/ProfileContext";
+import { getSafetyVerdict } from "@domain/safety/verdict";
+import type { ListEntry } from "@domain/shopping/listEntry";
+import type { ScanOutcome } from "@workflows/shopping/tickScannedProduct";
+
+import { ShoppingRow } from "./ShoppingRow";
+
+type ScanResultProps = {
+  /** The last barcode scanned, if any. `action` and `entry` follow once it is identified. */
+  barcode?: string;
+  action?: ScanOutcome["action"];
+  entry?: ListEntry;
+  onEditPrice: () => void;
+};
+
+export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultProps) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+
+  if (!barcode) {
+    return (
+      <Text color="textSecondary" align="center">
+        {t("lists.scan.hint")}
+      </Text>
+    );
+  }
+
+  // A typed item that was just matched has no product until the list is read again.
+  const product = entry?.product;
+  const subject = { barcode, name: product?.name ?? null, brand: product?.brand ?? null };
+
+  return (
+    <>
+      <Text aria-live="polite" variant="secondaryStrong" color="textSecondary">
+        {t(`lists.scan.${action ?? "lookingUp"}`)}
+      </Text>
+      {entry ? (
+        <RowGroup>
+          <ShoppingRow entry={entry} onEditPrice={onEditPrice} />
+        </RowGroup>
+      ) : null}
+      {product ? (
+        <SafetyBanner
+          verdict={getSafetyVerdict(product.analysis, profile)}
+          hasOpenRecall={entry.recallKind !== null}
+        />
+      ) : null}
+      <ProductRecallNotice subject={subject} />
+    </>
+  );
+}
