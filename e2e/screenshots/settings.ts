@@ -52,9 +52,7 @@ export const scenarios: Scenarios = {
     await pickFile(app, app.t("data.restore.chooseAgain"), backup);
     await app.page.getByText(app.t("data.restore.title")).waitFor();
     await capture("restore confirmation");
-    await app.evaluate(({ services }) =>
-      services.sqlite.holdStatements(/INSERT INTO price_records/),
-    );
+    await app.evaluate(({ services }) => services.sqlite.holdStatements(/INSERT INTO stock_items/));
     await pressButton(app, app.t("data.restore.confirmReplace"));
     await capture("restoring");
     await app.evaluate(({ services }) => services.sqlite.clearFaults());

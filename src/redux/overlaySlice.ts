@@ -6,9 +6,14 @@ export type SnackbarMessage = {
   actions?: { label: string; onPress: () => void }[];
 };
 
-type OverlayState = { snackbar: SnackbarMessage | null; openSheetCount: number };
+type OverlayState = {
+  snackbar: SnackbarMessage | null;
+  /** Height of the focused screen's bottom bars, which the snackbar stays above. */
+  bottomBarHeight: number;
+  openSheetCount: number;
+};
 
-const initialState: OverlayState = { snackbar: null, openSheetCount: 0 };
+const initialState: OverlayState = { snackbar: null, bottomBarHeight: 0, openSheetCount: 0 };
 
 export const overlaySlice = createSlice({
   name: "overlay",
@@ -20,6 +25,9 @@ export const overlaySlice = createSlice({
     hideSnackbar(state) {
       state.snackbar = null;
     },
+    setBottomBarHeight(state, action: PayloadAction<number>) {
+      state.bottomBarHeight = action.payload;
+    },
     registerSheet(state) {
       state.openSheetCount += 1;
     },
@@ -29,4 +37,5 @@ export const overlaySlice = createSlice({
   },
 });
 
-export const { showSnackbar, hideSnackbar, registerSheet, unregisterSheet } = overlaySlice.actions;
+export const { showSnackbar, hideSnackbar, setBottomBarHeight, registerSheet, unregisterSheet } =
+  overlaySlice.actions;

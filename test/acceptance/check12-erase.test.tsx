@@ -5,7 +5,12 @@ import { completeFirstRun, openDataSettings } from "@test/helpers/settingsAction
 
 import { seedKitchen } from "../../dev/seed/seedKitchen";
 
-const EMPTY_TAB_TEXTS = {};
+const EMPTY_TAB_TEXTS = {
+  Stock: "Your fridge is empty",
+  Lists: "Plan your next shop",
+  Recalls: "No recalls downloaded yet",
+  Home: "Scan your first product",
+};
 
 it("returns to First run after an erase, and then every tab is empty", async () => {
   const app = await renderApp({ seed: seedKitchen });

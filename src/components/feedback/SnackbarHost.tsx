@@ -16,8 +16,6 @@ import { Text } from "../typography/Text";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-/** Clears a tab bar with a floating action, and a two-line action bar. */
-const BOTTOM_OFFSET = 140;
 
 export function SnackbarHost() {
   const { colors } = useTheme();
@@ -25,6 +23,7 @@ export function SnackbarHost() {
   const dispatch = useAppDispatch();
   const message = useAppSelector((state) => state.overlay.snackbar);
   const hasOpenSheet = useAppSelector((state) => state.overlay.openSheetCount > 0);
+  const bottomBarHeight = useAppSelector((state) => state.overlay.bottomBarHeight);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
@@ -42,7 +41,7 @@ export function SnackbarHost() {
   const positionStyle =
     hasOpenSheet || isKeyboardVisible
       ? { top: insets.top + SPACING.sm }
-      : { bottom: insets.bottom + BOTTOM_OFFSET };
+      : { bottom: bottomBarHeight + SPACING.sm };
 
   return (
     <Animated.View

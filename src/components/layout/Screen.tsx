@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +7,9 @@ import { useTheme } from "@contexts/ThemeContext";
 
 import { ActionBar } from "./ActionBar";
 import { Column } from "./Flex";
+import { useSnackbarOffset } from "../feedback/useSnackbarOffset";
+
+const TAB_BAR_AND_FLOATING_ACTION_HEIGHT = 128;
 
 type ScreenProps = {
   header?: ReactNode;
@@ -21,6 +24,9 @@ export function Screen({ header, children, footer }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const barHeight = insets.bottom + (isAboveTabBar ? TAB_BAR_AND_FLOATING_ACTION_HEIGHT : 0);
+  useSnackbarOffset(footer ? footerHeight : barHeight);
 
   return (
     <KeyboardAvoidingView
@@ -33,7 +39,11 @@ export function Screen({ header, children, footer }: ScreenProps) {
       <Column isFlexible style={{ marginBottom: footer ? 0 : bottomInset }}>
         {children}
       </Column>
-      {footer ? <ActionBar bottomInset={bottomInset}>{footer}</ActionBar> : null}
+      {footer ? (
+        <ActionBar bottomInset={bottomInset} onHeightChange={setFooterHeight}>
+          {footer}
+        </ActionBar>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
