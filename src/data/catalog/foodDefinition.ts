@@ -11,6 +11,7 @@ export type FoodForm =
   | "smoked"
   | "roasted"
   | "prepared"
+  | "leftover"
   | "imitation"
   | "flavoured"
   | "fresh";

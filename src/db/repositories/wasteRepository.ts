@@ -11,8 +11,8 @@ import { selectRows } from "../statements";
 const IS_FOOD = "category NOT IN ('hygiene', 'household')";
 
 const OUTCOME_COLUMNS = `
-  count(*) FILTER (status = 'consumed') AS consumedCount,
-  count(*) FILTER (status = 'discarded') AS discardedCount`;
+  count(*) FILTER (WHERE status = 'consumed') AS consumedCount,
+  count(*) FILTER (WHERE status = 'discarded') AS discardedCount`;
 
 const outcomeRowSchema = z.object({ consumedCount: z.int(), discardedCount: z.int() });
 const monthRowSchema = outcomeRowSchema.extend({ firstDate: z.iso.date() });

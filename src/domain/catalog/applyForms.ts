@@ -19,6 +19,7 @@ const FORM_ORDER: FoodForm[] = [
   "prepared",
   "roasted",
   "flavoured",
+  "leftover",
   "frozen",
 ];
 
@@ -74,6 +75,7 @@ function applyForm(candidate: Candidate, form: FoodForm): Candidate {
     .with("prepared", () =>
       isCompound ? candidate : { food: null, storage: { ...storage, location: "fridge" } },
     )
+    .with("leftover", () => ({ food: getFood("leftovers"), storage: getFood("leftovers") }))
     .with("flavoured", () => (isCompound ? candidate : aisleOnly))
     .with("imitation", () => (hasAnimalOrigin(storage) ? aisleOnly : candidate))
     .with("fresh", () =>

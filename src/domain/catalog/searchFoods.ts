@@ -1,3 +1,4 @@
+import { COMMON_FOOD_IDS } from "@data/catalog/commonFoods";
 import { FOODS, type Food } from "@data/catalog/foods";
 import type { Language } from "@data/vocabulary";
 
@@ -7,12 +8,15 @@ import { splitWords } from "../text/normalize";
 /** `name` is the display name or the synonym that matched, ready to fill a name field. */
 export type FoodSuggestion = { food: Food; name: string };
 
+const PLURAL_SUFFIX = /(?<=...)s$/;
+
 type SearchEntry = FoodSuggestion & {
   /** Each folded word follows a space, so that " cre" matches only the start of a word. */
   searchText: string;
   isSynonym: boolean;
 };
 
+/** In the order that breaks ties of rank: common foods first, then short names. */
 function createSearchEntries(language: Language): SearchEntry[] {
   const entries = FOODS.flatMap((food) =>
     [food.names[language], ...food.synonyms[language]].map((name, index) => ({
@@ -22,7 +26,11 @@ function createSearchEntries(language: Language): SearchEntry[] {
       isSynonym: index > 0,
     })),
   );
-  return entries.sort((first, second) => first.searchText.length - second.searchText.length);
+  const isCommon = (entry: SearchEntry) => Number(COMMON_FOOD_IDS.has(entry.food.id));
+  return entries.sort(
+    (first, second) =>
+      isCommon(second) - isCommon(first) || first.searchText.length - second.searchText.length,
+  );
 }
 
 const SEARCH_ENTRY_GETTERS: Record<Language, () => SearchEntry[]> = {
@@ -32,23 +40,30 @@ const SEARCH_ENTRY_GETTERS: Record<Language, () => SearchEntry[]> = {
 };
 
 /** Lower is better: the whole name, the start of a name, the start of a synonym, a later word. */
-function rankEntry({ searchText, isSynonym }: SearchEntry, query: string): number {
+function rankEntry(
+  { searchText, isSynonym }: SearchEntry,
+  query: string,
+  singularQuery: string,
+): number {
   if (searchText === query) return 0;
-  return (searchText.startsWith(query) ? 1 : 3) + (isSynonym ? 1 : 0);
+  return (searchText.startsWith(singularQuery) ? 1 : 3) + (isSynonym ? 1 : 0);
 }
 
 /** Foods with a name in which each word of `text` starts a word; one suggestion for each food. */
 export function searchFoods(text: string, language: Language, limit: number): FoodSuggestion[] {
-  const prefixes = splitWords(text).map((word) => ` ${word}`);
+  const words = splitWords(text);
+  const prefixes = words.map((word) => ` ${word.replace(PLURAL_SUFFIX, "")}`);
   if (prefixes.length === 0) return [];
-  const query = prefixes.join("");
+  const query = ` ${words.join(" ")}`;
+  const singularQuery = query.replace(PLURAL_SUFFIX, "");
 
   const entriesByRank: SearchEntry[][] = [];
   const matches = prefixes.reduce(
     (entries, prefix) => entries.filter((entry) => entry.searchText.includes(prefix)),
     SEARCH_ENTRY_GETTERS[language](),
   );
-  for (const entry of matches) (entriesByRank[rankEntry(entry, query)] ??= []).push(entry);
+  for (const entry of matches)
+    (entriesByRank[rankEntry(entry, query, singularQuery)] ??= []).push(entry);
 
   const suggestions = new Map<Food, FoodSuggestion>();
   for (const { food, name } of entriesByRank.flat()) {

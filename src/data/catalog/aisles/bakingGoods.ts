@@ -41,7 +41,7 @@ export const BAKING_GOODS = {
   },
   cornflour: {
     ...GROCERY,
-    en: "Cornflour, cornstarch, corn starch",
+    en: "Cornflour, corn flour, cornstarch, corn starch",
     fr: "Fécule de maïs, Maïzena, fécule",
     es: "Maicena, almidón de maíz, fécula de maíz",
     tags: "corn-starch",

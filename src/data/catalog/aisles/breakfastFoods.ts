@@ -78,9 +78,9 @@ export const BREAKFAST_FOODS = {
   },
   honey: {
     ...GROCERY,
-    en: "Honey",
-    fr: "Miel",
-    es: "Miel",
+    en: "Honey, blossom honey",
+    fr: "Miel, miel de fleurs",
+    es: "Miel, miel de flores",
     tags: "honeys",
     days: [730, 365, null],
     illustration: "honey-pot",

@@ -112,6 +112,7 @@ export const CANNED_FOODS = {
     illustration: "pot-of-food",
     contains: ["celery"],
     isCompound: true,
+    variantIds: { fresh: "fresh_soup" },
   },
   ratatouille: {
     ...GROCERY,

@@ -86,7 +86,7 @@ export const DELI = {
     ...FRESH_MEAT,
     en: "Sliced turkey, turkey ham, deli turkey",
     fr: "Blanc de dinde, jambon de dinde, jambon de poulet",
-    es: "Fiambre de pavo, jamón de pavo, pavo en lonchas",
+    es: "Fiambre de pavo, jamón de pavo, pechuga de pavo en lonchas, pavo en lonchas",
     tags: "cooked-turkey-breast-slices",
     days: [5, 3, 30],
     illustration: "bacon",

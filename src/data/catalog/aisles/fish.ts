@@ -90,7 +90,7 @@ export const FISH = {
     ...FRESH_MEAT,
     en: "Monkfish",
     fr: "Lotte, baudroie",
-    es: "Rape",
+    es: "Rape, cola de rape",
     days: [1, 1, 180],
     illustration: "fish",
     contains: ["fish"],

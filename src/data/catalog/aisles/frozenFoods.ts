@@ -44,7 +44,7 @@ export const FROZEN_FOODS = {
   oven_chips: {
     ...FROZEN,
     en: "Oven chips, fries, French fries, potato wedges, wedges",
-    fr: "Frites, potatoes",
+    fr: "Frites, pommes frites, potatoes",
     es: "Patatas prefritas, patatas para freír, papas a la francesa, patatas gajo",
     tags: "frozen-fries",
     days: [270, null, 270],

@@ -138,7 +138,7 @@ export const OILS_AND_VINEGARS = {
   vegetable_stock: {
     ...GROCERY,
     en: "Vegetable stock, vegetable broth, vegetable bouillon",
-    fr: "Bouillon de légumes",
+    fr: "Bouillon de légumes, bouillon cube de légumes",
     es: "Caldo de verduras",
     tags: "vegetable-broths vegetable-bouillon-cubes",
     days: [365, null, null],
@@ -150,7 +150,7 @@ export const OILS_AND_VINEGARS = {
   chicken_stock: {
     ...GROCERY,
     en: "Chicken stock, chicken broth, chicken bouillon",
-    fr: "Bouillon de volaille, bouillon de poulet, bouillon de poule, fond de volaille",
+    fr: "Bouillon de volaille, bouillon cube de volaille, bouillon de poulet, bouillon de poule, fond de volaille",
     es: "Caldo de pollo",
     tags: "poultry-broths chicken-broths",
     days: [365, null, null],
@@ -162,7 +162,7 @@ export const OILS_AND_VINEGARS = {
   beef_stock: {
     ...GROCERY,
     en: "Beef stock, beef broth, beef bouillon",
-    fr: "Bouillon de bœuf, fond de veau",
+    fr: "Bouillon de bœuf, bouillon cube de bœuf, fond de veau",
     es: "Caldo de carne",
     tags: "beef-broths",
     days: [365, null, null],

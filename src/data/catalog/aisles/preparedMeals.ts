@@ -87,6 +87,17 @@ export const PREPARED_MEALS = {
     contains: ["eggs"],
     isCompound: true,
   },
+  fresh_soup: {
+    ...CHILLED_GROCERY,
+    en: "Fresh soup, homemade soup",
+    fr: "Soupe fraîche, soupe maison",
+    es: "Sopa fresca, sopa casera",
+    days: [3, 2, 90],
+    illustration: "pot-of-food",
+    contains: ["celery"],
+    isCompound: true,
+    genericId: "soup",
+  },
   gazpacho: {
     ...CHILLED_GROCERY,
     en: "Gazpacho",

@@ -158,7 +158,7 @@ export const SNACKS = {
   },
   sweets: {
     ...GROCERY,
-    en: "Sweets, candy, gummy bears, gummies, lollipops, marshmallows, liquorice, toffees, jelly beans",
+    en: "Sweets, candy, wine gums, gummy bears, gummies, lollipops, marshmallows, liquorice, toffees, jelly beans",
     fr: "Bonbons, sucettes, guimauves, réglisse, dragées, caramels",
     es: "Caramelos, gominolas, chuches, golosinas, piruletas, regaliz, nubes",
     tags: "candies",

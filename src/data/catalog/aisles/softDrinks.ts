@@ -11,7 +11,6 @@ export const SOFT_DRINKS = {
     days: [365, 5, null],
     illustration: "droplet",
     isStaple: true,
-    variantIds: { flavoured: "soft_drink" },
   },
   sparkling_water: {
     ...DRINKS,

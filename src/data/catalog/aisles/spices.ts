@@ -4,7 +4,7 @@ import { GROCERY } from "../storage";
 export const SPICES = {
   salt: {
     ...GROCERY,
-    en: "Salt, sea salt",
+    en: "Salt, sea salt, sea salt flakes",
     fr: "Sel, fleur de sel",
     es: "Sal",
     tags: "salts",
@@ -76,6 +76,7 @@ export const SPICES = {
     illustration: "curry-rice",
     contains: ["mustard"],
     isCompound: true,
+    variantIds: { flavoured: "ready_meal" },
   },
   garam_masala: {
     ...GROCERY,

@@ -148,7 +148,7 @@ export const TOILETRIES = {
     ...HYGIENE,
     en: "Perfume, aftershave, cologne",
     fr: "Eau de toilette, eau de parfum, après-rasage, eau de Cologne",
-    es: "Colonia, perfume",
+    es: "Colonia, agua de colonia, perfume",
     tags: "perfumes",
     illustration: "lotion-bottle",
   },

@@ -16,7 +16,7 @@ export const FORM_WORDS: Record<Exclude<FoodForm, "flavoured">, WordList> = {
       au vinaigre, en saumure, confit, confite, cristallisé, UHT, longue conservation, stérilisé`,
     es: `conserva, lata, bote, tarro, frasco, enlatado, enlatada, en aceite, en aceite de oliva,
       en aceite de girasol, al natural, en almíbar, en su jugo, escabeche, en vinagre, en salmuera,
-      en su tinta, encurtido, confitado, confitada, escarchada, UHT, brik`,
+      en su tinta, encurtido, triturado, confitado, confitada, escarchada, UHT, brik`,
   },
   dried: {
     en: `dried, dry, dehydrated, freeze-dried, sun-dried, powder, powdered, ground, granules,
@@ -39,14 +39,19 @@ export const FORM_WORDS: Record<Exclude<FoodForm, "flavoured">, WordList> = {
   },
   prepared: {
     en: `cooked, boiled, steamed, mashed, scrambled, stuffed, breaded, battered, creamed, stewed,
-      leftover, microwave, carbonara, bolognese, alfredo, tikka, tandoori, sweet and sour,
-      Bourguignon, stroganoff, Wellington, pilau, pilaf, fried rice`,
+      microwave, carbonara, bolognese, alfredo, tikka, tandoori, sweet and sour, Bourguignon,
+      stroganoff, Wellington, pilau, pilaf`,
     fr: `cuit, cuite, précuit, cuisiné, farci, pané, sauté, mijoté, gratiné, brouillé, dur,
       carbonara, bolognaise, basquaise, cantonais, tikka, tandoori, dauphinois, sarladaise,
-      meunière, marinière, micro-ondes, reste de`,
+      meunière, marinière, micro-ondes`,
     es: `cocido, cocida, precocinado, precocinada, cocinado, hervido, relleno, rellena, empanado,
       rebozado, rebozada, guisado, guisada, carbonara, boloñesa, tres delicias, bravas, ajillo,
       microondas`,
+  },
+  leftover: {
+    en: `leftover`,
+    fr: `reste`,
+    es: `resto`,
   },
   imitation: {
     en: `vegan, vegetarian, veggie, plant-based, meat-free, meatless, dairy-free, non-dairy,
