@@ -86,11 +86,12 @@ async function addSampleItem(session: Session, sample: SampleItem): Promise<Stoc
   const addedDate = addCalendarDays(today, -ageDays);
   const subject = { ...(await getSubject(session, sample)), ...(location && { location }) };
   const suggestion = await suggestStockDraft(session.database, subject, addedDate);
-  const expiry =
-    daysLeft === undefined
-      ? undefined
-      : { expiryDate: addCalendarDays(today, daysLeft), isDateEstimated: false };
-  const draft = reviseDraft(suggestion, { expiry, isOpened }, { history: [], addedDate, today });
+  const expiryDate = daysLeft === undefined ? undefined : addCalendarDays(today, daysLeft);
+  const draft = reviseDraft(
+    suggestion,
+    { expiryDate, isOpened },
+    { history: [], addedDate, today },
+  );
   const [quantity, unit] = amount;
   const { database, services } = backdateSession(session, ageDays);
   return addStockItems(database, services, [{ ...draft, quantity, unit }]);

@@ -84,16 +84,18 @@ export function useUnscannedStockItemQuery({ name, foodId }: StockSubject) {
   });
 }
 
-/** Updates the item `id`, or adds `draft` as a new item when there is no `id`. */
-export function useSaveStockItemMutation() {
-  return useSessionMutation(async (session, { id, draft }: { id?: string; draft: StockDraft }) => {
-    if (id !== undefined) {
-      await updateStockItem(session, id, draft);
-      return;
-    }
+export function useAddStockItemMutation() {
+  return useSessionMutation(async (session, draft: StockDraft) => {
     await addStockItems(session.database, session.services, [draft]);
     void requestReminderPermission(session);
   });
+}
+
+/** Saves the fields that `draft` has onto the item `id`. */
+export function useSaveStockItemMutation() {
+  return useSessionMutation((session, { id, draft }: { id: string; draft: Partial<StockDraft> }) =>
+    updateStockItem(session, id, draft),
+  );
 }
 
 export function useAttachBarcodeMutation() {

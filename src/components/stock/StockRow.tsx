@@ -12,8 +12,8 @@ import { StockSwipeable } from "./StockSwipeable";
 import { StockWarnings } from "./StockWarnings";
 import { UseOneButton } from "./UseOneButton";
 import { useStockItemDetails } from "./useStockItemDetails";
-import { FoodThumbnail } from "../food/FoodThumbnail";
 import { ListRow } from "../layout/ListRow";
+import { ProductThumbnail } from "../product/ProductThumbnail";
 
 type StockRowProps = {
   entry: StockEntry;
@@ -35,7 +35,9 @@ function StockRowContent({ entry, showsLocation, actions, onPress }: StockRowPro
       <ListRow
         title={item.name}
         subtitle={details}
-        leading={<FoodThumbnail foodId={item.foodId} category={item.category} />}
+        leading={
+          <ProductThumbnail barcode={item.barcode} foodId={item.foodId} category={item.category} />
+        }
         value={<ExpiryBadge item={item} />}
         action={
           isCounted(item) && (

@@ -5,7 +5,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 
 import { Touchable } from "../buttons/Touchable";
-import { Text } from "../typography/Text";
+import { Icon } from "../media/Icon";
 
 const CIRCLE_SIZE = 32;
 
@@ -19,9 +19,7 @@ export function UseOneButton({ name, onPress }: { name: string; onPress: () => v
       style={styles.target}
     >
       <View style={[styles.circle, { backgroundColor: colors.primaryTint }]}>
-        <Text variant="badge" color="primary" maxFontSizeMultiplier={1.3}>
-          −1
-        </Text>
+        <Icon name="numeric-negative-1" size={24} color="primary" />
       </View>
     </Touchable>
   );

@@ -59,6 +59,12 @@ describe("reviseDraft", () => {
     });
   });
 
+  it("drops an accepted freezer date when the item stays in the fridge after all", () => {
+    const choices = { acceptsFreezerDate: true, location: "fridge" } as const;
+
+    expect(reviseDraft(buildMilk(), choices, IN_STOCK).expiryDate).toBe(getDateIn(5));
+  });
+
   it("suspends the use-within date in the freezer", () => {
     const opened = buildMilk({ openedDate: TODAY, useWithinDate: getDateIn(3) });
 

@@ -14,7 +14,10 @@ export type StockChoices = {
   name?: string;
   foodId?: FoodId | null;
   location?: StorageLocation;
-  expiry?: Pick<StockDraft, "expiryDate" | "isDateEstimated">;
+  /** `null` is the choice of no date. */
+  expiryDate?: CalendarDate | null;
+  /** Replaces the user's date with the freezer's, for as long as the freezer stays selected. */
+  acceptsFreezerDate?: boolean;
   dateType?: DateType;
   isOpened?: boolean;
 };
@@ -57,11 +60,15 @@ function applyName(draft: StockDraft, name: string, context: RevisionContext): S
   return refreshEstimate({ ...draft, name, foodId, category }, context);
 }
 
+function applyFreezerDate(draft: StockDraft, today: CalendarDate): StockDraft {
+  const expiryDate = getFreezerDate(draft, today);
+  if (expiryDate === null) return draft;
+  return { ...draft, expiryDate, dateType: "best_before", isDateEstimated: true };
+}
+
 function freezeDraft(draft: StockDraft, { addedDate, today }: RevisionContext): StockDraft {
-  const freezerDate = draft.isDateEstimated ? getFreezerDate(draft, today) : null;
   return {
-    ...draft,
-    ...(freezerDate && { expiryDate: freezerDate, dateType: "best_before" }),
+    ...(draft.isDateEstimated ? applyFreezerDate(draft, today) : draft),
     location: "freezer",
     frozenDate: addedDate === today ? null : today,
     thawedDate: null,
@@ -81,17 +88,21 @@ function applyLocation(draft: StockDraft, location: StorageLocation, context: Re
 
 /**
  * Applies `choices` to `base`. Only an estimated date follows the food and the location; a date
- * that the user set changes through `choices.expiry` alone.
+ * that the user set changes only through `expiryDate` or `acceptsFreezerDate`.
  */
 export function reviseDraft(
   base: StockDraft,
-  { name, foodId, location, expiry, dateType, isOpened }: StockChoices,
+  { name, foodId, location, expiryDate, acceptsFreezerDate, dateType, isOpened }: StockChoices,
   context: RevisionContext,
 ): StockDraft {
   let draft = base;
   if (name !== undefined) draft = applyName(draft, name, context);
   if (foodId !== undefined) draft = refreshEstimate(applyFood(draft, foodId), context);
   if (location !== undefined) draft = applyLocation(draft, location, context);
+  if (expiryDate !== undefined) draft = { ...draft, expiryDate, isDateEstimated: false };
+  if (acceptsFreezerDate && draft.location === "freezer") {
+    draft = applyFreezerDate(draft, context.today);
+  }
   if (isOpened !== undefined) {
     draft = { ...draft, openedDate: isOpened ? (base.openedDate ?? context.today) : null };
   }
@@ -101,8 +112,15 @@ export function reviseDraft(
     draft.openedDate !== base.openedDate;
   return {
     ...draft,
-    ...expiry,
     dateType: dateType ?? draft.dateType,
     useWithinDate: changesUseWithin ? computeUseWithinDate(draft) : base.useWithinDate,
   };
+}
+
+/** Saving only these keeps what a lookup wrote to the item while the editor was open. */
+export function findChangedFields(base: StockDraft, draft: StockDraft): Partial<StockDraft> {
+  const fields = Object.keys(draft) as (keyof StockDraft)[];
+  return Object.fromEntries(
+    fields.filter((field) => draft[field] !== base[field]).map((field) => [field, draft[field]]),
+  );
 }

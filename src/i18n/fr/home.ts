@@ -7,7 +7,7 @@ export const home: Translation<typeof source> = {
     welcome: "Bienvenue",
     soon: "{{count}} à consommer",
     expired: "{{count}} à vérifier",
-    inDate: "Rien ne périme",
+    inDate: "Tout est frais",
     empty: "Stock vide",
   },
   welcome: {

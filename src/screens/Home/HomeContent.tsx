@@ -6,6 +6,8 @@ import { Row } from "@components/layout/Flex";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { ToBuyTile } from "@components/lists/ToBuyTile";
 import { RecallAlertCard } from "@components/recalls/RecallAlertCard";
+import { TopRecipeCard } from "@components/recipes/TopRecipeCard";
+import { WasteTile } from "@components/waste/WasteTile";
 import { useRecallBadgeCount } from "@hooks/useRecallBadgeCount";
 import type { HomeSummary } from "@workflows/stock/readHomeSummary";
 
@@ -21,8 +23,10 @@ export function HomeContent({ summary, onScan }: { summary: HomeSummary; onScan:
         <RecallAlertCard />
         <ConflictCard conflicts={summary.conflicts} />
         <UseFirstSection summary={summary} />
+        <TopRecipeCard />
         <Row isWrapping align="stretch" gap="md">
           <ToBuyTile />
+          <WasteTile />
         </Row>
         {hasWarning ? null : <AdSlot />}
       </ScrollContent>

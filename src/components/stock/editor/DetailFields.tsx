@@ -6,6 +6,7 @@ import { hasPlaceholderName } from "@domain/stock/stockItem";
 
 import type { StockForm } from "./useStockForm";
 import { Button } from "../../buttons/Button";
+import { FoodPicker } from "../../food/FoodPicker";
 import { FormTextField } from "../../forms/FormTextField";
 import { SegmentedControl } from "../../forms/SegmentedControl";
 
@@ -54,6 +55,7 @@ export function DetailFields({ form, includesName }: DetailFieldsProps) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <FoodPicker value={draft.foodId} onChange={(foodId) => applyChoices({ foodId })} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function ExpiryFields({ form: { draft, applyChoices } }: { form: StockFor
     };
   });
   const setDate = (date: CalendarDate | null) =>
-    applyChoices({ expiry: { expiryDate: date, isDateEstimated: false } });
+    applyChoices({ expiryDate: date, acceptsFreezerDate: false });
 
   return (
     <Card padding="none">

@@ -26,9 +26,7 @@ function FreezerOffer({ form: { draft, baseDraft, applyChoices } }: { form: Stoc
       <Button
         size="small"
         label={t("stock.editor.acceptFreezerDate", { date })}
-        onPress={() =>
-          applyChoices({ expiry: { expiryDate, isDateEstimated: true }, dateType: "best_before" })
-        }
+        onPress={() => applyChoices({ acceptsFreezerDate: true })}
       />
     </Notice>
   );

@@ -20,9 +20,9 @@ import { useSaveStockDraft } from "./useSaveStockDraft";
 import { useStockForm, type StockForm } from "./useStockForm";
 import { Button } from "../../buttons/Button";
 import { ButtonRow } from "../../buttons/ButtonRow";
-import { FoodThumbnail } from "../../food/FoodThumbnail";
 import { useCloseSheet } from "../../layout/Sheet";
 import { SheetContent } from "../../layout/SheetContent";
+import { ProductThumbnail } from "../../product/ProductThumbnail";
 
 function useSubtitle(target: StockEditorTarget, { draft, stockedItems }: StockForm) {
   const { t } = useTranslation();
@@ -106,7 +106,14 @@ export function StockEditor({ target }: { target: StockEditorTarget }) {
     <SheetContent
       title={isNameTyped ? t("stock.editor.newItem") : baseDraft.name}
       subtitle={subtitle}
-      leading={<FoodThumbnail foodId={draft.foodId} category={draft.category} size={56} />}
+      leading={
+        <ProductThumbnail
+          barcode={draft.barcode}
+          foodId={draft.foodId}
+          category={draft.category}
+          size={56}
+        />
+      }
       footer={footer}
       hasUnsavedChanges={hasChanges}
     >

@@ -1,8 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { findChangedFields } from "@domain/stock/revision";
 import type { StockDraft } from "@domain/stock/stockItem";
-import { useSaveStockItemMutation } from "@hooks/stock";
+import { useAddStockItemMutation, useSaveStockItemMutation } from "@hooks/stock";
 import { useSnackbar } from "@hooks/useSnackbar";
 import { selectStockLocation } from "@redux/stockViewSlice";
 import { useAppDispatch } from "@redux/store";
@@ -16,18 +17,19 @@ export function useSaveStockDraft(target: StockEditorTarget) {
   const dispatch = useAppDispatch();
   const closeSheet = useCloseSheet();
   const showSnackbar = useSnackbar();
-  const { mutateAsync: saveItem } = useSaveStockItemMutation();
+  const { mutateAsync: addItem } = useAddStockItemMutation();
+  const { mutateAsync: updateItem } = useSaveStockItemMutation();
 
   async function saveDraft(draft: StockDraft) {
     const { name, location } = draft;
     if (target.kind === "draft") {
       await target.onSave(draft);
     } else if (target.kind === "add") {
-      await saveItem({ draft });
+      await addItem(draft);
       dispatch(selectStockLocation(location));
       showSnackbar({ text: t(`stock.snackbar.added.${location}`, { name }) });
     } else {
-      await saveItem({ id: target.item.id, draft });
+      await updateItem({ id: target.item.id, draft: findChangedFields(target.item, draft) });
       const hasMoved = location !== target.item.location;
       showSnackbar({
         text: t(hasMoved ? `stock.snackbar.moved.${location}` : "stock.snackbar.saved", { name }),

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@components/feedback/Notice";
-import { FoodThumbnail } from "@components/food/FoodThumbnail";
 import { Row } from "@components/layout/Flex";
 import { ListRow } from "@components/layout/ListRow";
 import { RowGroup } from "@components/layout/RowGroup";
 import { Sheet } from "@components/layout/Sheet";
 import { SheetContent } from "@components/layout/SheetContent";
+import { ProductThumbnail } from "@components/product/ProductThumbnail";
 import { SafetyBadge } from "@components/safety/SafetyBadge";
 import { useFormatters } from "@hooks/useFormatters";
 import type { StockConflict } from "@workflows/stock/readStockEntries";
@@ -50,7 +50,9 @@ export function ConflictCard({ conflicts }: { conflicts: StockConflict[] }) {
                 <ListRow
                   key={barcode}
                   title={name ?? barcode}
-                  leading={<FoodThumbnail foodId={foodId} category={category} />}
+                  leading={
+                    <ProductThumbnail barcode={barcode} foodId={foodId} category={category} />
+                  }
                   hasChevron
                   onPress={() => openProduct(barcode)}
                 >

@@ -1,5 +1,5 @@
 import cannedFood from "@iconify-icons/fluent-emoji-flat/canned-food";
-import glassOfMilk from "@iconify-icons/fluent-emoji-flat/glass-of-milk";
+import cheese from "@iconify-icons/fluent-emoji-flat/cheese-wedge";
 import ice from "@iconify-icons/fluent-emoji-flat/ice";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +15,7 @@ import { useStockCountsQuery } from "@hooks/stock";
 import { selectStockLocation } from "@redux/stockViewSlice";
 import { useAppDispatch } from "@redux/store";
 
-const EMPTY_ILLUSTRATIONS = { fridge: glassOfMilk, freezer: ice, pantry: cannedFood };
+const EMPTY_ILLUSTRATIONS = { fridge: cheese, freezer: ice, pantry: cannedFood };
 
 type StockByLocationProps = { location: StorageLocation; onAdd: () => void };
 
