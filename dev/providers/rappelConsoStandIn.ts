@@ -2,7 +2,8 @@ import { toCalendarDate } from "@domain/date/calendarDate";
 import type { Clock } from "@services/clock/Clock";
 
 import type { ProviderStandIn, StandInResponse } from "./ProviderStandIn";
-import { buildFixedRecall, buildSampleRecalls, type RecallRecord } from "./sampleRecalls";
+import type { RecallRecord } from "./recallRecords";
+import { buildFixedRecall, buildSampleRecalls } from "./sampleRecalls";
 
 const API_HOST = "data.economie.gouv.fr";
 const DATASET_PATH = "/api/explore/v2.1/catalog/datasets/rappelconso-v2-gtin-espaces";
@@ -14,7 +15,7 @@ const DATE_CONDITION = /^date_publication (>=|<) date'([\dT:-]+)'$/;
 export type RappelConsoStandIn = ProviderStandIn & {
   /** Adds records. One with a known `numero_fiche` replaces it, as a correction does. */
   publish(...records: RecallRecord[]): void;
-  /** Publishes a recall of `FIXED_RECALL_BARCODE`, dated today. */
+  /** Publishes a recall of the sample goat's cheese, dated today. */
   publishFixedRecall(): void;
   /** Removes a record with no marker, as the provider does. */
   withdraw(id: string): void;

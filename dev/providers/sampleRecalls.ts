@@ -1,70 +1,29 @@
 import { addCalendarDays, type CalendarDate } from "@domain/date/calendarDate";
 
+import { buildLotBlock, buildRecallRecord, type RecallRecord } from "./recallRecords";
 import { generateBarcode, SAMPLE_BARCODES } from "./sampleProducts";
 
-/** One record of the dataset, in the provider's wire format. */
-export type RecallRecord = {
-  numero_fiche: string;
-  date_publication: string;
-  [field: string]: unknown;
+/** The barcode that the fixed recall lists: the sample goat's cheese. */
+const FIXED_RECALL_BARCODE = SAMPLE_BARCODES.goatCheese;
+
+/** The barcodes that the sample recalls list. */
+export const RECALLED_BARCODES = {
+  trout: generateBarcode(90_000_001),
+  teddyBear: generateBarcode(90_000_002),
+  pancakes: generateBarcode(90_000_003),
+  handCream: generateBarcode(90_000_004),
+  sesame: generateBarcode(90_000_005),
+  terrine: generateBarcode(90_000_006),
 };
 
-/** The barcode that the fixed recall lists: the sample goat's cheese. */
-export const FIXED_RECALL_BARCODE = SAMPLE_BARCODES.goatCheese;
-
-const USE_BY = "date limite de consommation";
 const BEST_BEFORE = "date de durabilité minimale";
-
-/** Joins the five cells of one `identification_produits` block. */
-export function buildLotBlock(code: string, lot = "", startDate = "", endDate = "", type = USE_BY) {
-  return [code, lot, startDate ? type : "non concerné", startDate, endDate].join("$");
-}
-
-/** A food recall without a barcode, published at 09:00 on `date`, unless `fields` differ. */
-export function buildRecallRecord(
-  id: string,
-  date: CalendarDate,
-  fields: Partial<RecallRecord> = {},
-): RecallRecord {
-  const serialNumber = Number(id.replace(/\D/g, ""));
-  return {
-    id: serialNumber,
-    numero_fiche: id,
-    numero_version: 1,
-    date_publication: `${date}T09:00:00+00:00`,
-    libelle: "terrine de campagne 180g",
-    marque_produit: "conserverie du ponant",
-    modeles_ou_references: fields.libelle ?? "terrine de campagne 180g",
-    identification_produits: [buildLotBlock("", "tous les lots")],
-    categorie_produit: "alimentation",
-    sous_categorie_produit: "autres",
-    conditionnements: null,
-    risques_encourus: "listeria monocytogenes (agent responsable de la listériose)",
-    motif_rappel: "présence de listeria monocytogenes détectée lors d'un autocontrôle",
-    conduites_a_tenir_par_le_consommateur:
-      "ne plus consommer|rapporter le produit au point de vente",
-    preconisations_sanitaires: null,
-    distributeurs: "marché bleu¤super halles",
-    zone_geographique_de_vente: "france entière",
-    date_debut_commercialisation: addCalendarDays(date, -20),
-    date_date_fin_commercialisation: addCalendarDays(date, -1),
-    modalites_de_compensation: "remboursement",
-    numero_contact: null,
-    informations_complementaires: null,
-    informations_complementaires_publiques: null,
-    liens_vers_les_images: null,
-    lien_vers_la_fiche_rappel: `https://rappel.conso.gouv.fr/fiche-rappel/${serialNumber}/interne`,
-    lien_vers_la_liste_des_produits: null,
-    ...fields,
-  };
-}
 
 const LISTERIA_ADVICE =
   "en cas de fièvre, de maux de tête ou de courbatures après avoir mangé ce produit, consultez un médecin et signalez-lui ce rappel. les signes peuvent apparaître plusieurs semaines après le repas.¤les femmes enceintes et les personnes âgées ou fragiles doivent être particulièrement attentives.";
 
 export function buildFixedRecall(today: CalendarDate): RecallRecord {
   const getDate = (dayCount: number) => addCalendarDays(today, dayCount);
-  return buildRecallRecord("0000-00-0100", today, {
+  return buildRecallRecord("2027-01-0100", today, {
     libelle: "bûche de chèvre 180g",
     marque_produit: "ferme des prés",
     modeles_ou_references: "bûche de chèvre au lait cru, sous papier",
@@ -90,14 +49,13 @@ function buildNonFoodFields(category: string, subcategory: string, risk: string,
 /** Invented recalls, dated back from `today`. None concerns a sample product. */
 export function buildSampleRecalls(today: CalendarDate): RecallRecord[] {
   const getDate = (dayCount: number) => addCalendarDays(today, dayCount);
-  const getCode = (index: number) => generateBarcode(90_000_000 + index);
   const samples: [dayCount: number, fields: Partial<RecallRecord>][] = [
     [
       0,
       {
         libelle: "truite fumée 4 tranches 120g",
         marque_produit: "fumoir des aulnes",
-        identification_produits: [buildLotBlock(getCode(1), "t0392", getDate(9))],
+        identification_produits: [buildLotBlock(RECALLED_BARCODES.trout, "t0392", getDate(9))],
         preconisations_sanitaires: LISTERIA_ADVICE,
       },
     ],
@@ -106,7 +64,7 @@ export function buildSampleRecalls(today: CalendarDate): RecallRecord[] {
       {
         libelle: "peluche ourson 25cm",
         marque_produit: "petit nuage",
-        identification_produits: [buildLotBlock(getCode(2), "pn-2210")],
+        identification_produits: [buildLotBlock(RECALLED_BARCODES.teddyBear, "pn-2210")],
         ...buildNonFoodFields(
           "bébés-enfants (hors alimentaire)",
           "jouets",
@@ -120,7 +78,9 @@ export function buildSampleRecalls(today: CalendarDate): RecallRecord[] {
       {
         libelle: "galettes de sarrasin bio x6",
         marque_produit: "crêperie kerloane",
-        identification_produits: [buildLotBlock(getCode(3), "g118", getDate(4), getDate(16))],
+        identification_produits: [
+          buildLotBlock(RECALLED_BARCODES.pancakes, "g118", getDate(4), getDate(16)),
+        ],
         risques_encourus: "substances allergisantes non déclarées",
         motif_rappel: "présence de gluten non mentionnée sur l'étiquette",
       },
@@ -130,7 +90,7 @@ export function buildSampleRecalls(today: CalendarDate): RecallRecord[] {
       {
         libelle: "crème pour les mains à la rose 75ml",
         marque_produit: "jardin d'ysé",
-        identification_produits: [buildLotBlock(getCode(4), "tous les lots")],
+        identification_produits: [buildLotBlock(RECALLED_BARCODES.handCream, "tous les lots")],
         ...buildNonFoodFields(
           "hygiène-beauté",
           "cosmétiques",
@@ -183,14 +143,21 @@ export function buildSampleRecalls(today: CalendarDate): RecallRecord[] {
       {
         libelle: "graines de sésame 200g",
         marque_produit: "sans marque",
-        identification_produits: [buildLotBlock(getCode(5), "s77", getDate(300), "", BEST_BEFORE)],
+        identification_produits: [
+          buildLotBlock(RECALLED_BARCODES.sesame, "s77", getDate(300), "", BEST_BEFORE),
+        ],
         risques_encourus: "dépassement des limites autorisées de pesticides",
         motif_rappel: "teneur en résidus supérieure à la limite réglementaire",
       },
     ],
-    [-400, { identification_produits: [buildLotBlock(getCode(6), "tc09", getDate(-380))] }],
+    [
+      -400,
+      {
+        identification_produits: [buildLotBlock(RECALLED_BARCODES.terrine, "tc09", getDate(-380))],
+      },
+    ],
   ];
   return samples.map(([dayCount, fields], index) =>
-    buildRecallRecord(`0000-00-000${index + 1}`, getDate(dayCount), fields),
+    buildRecallRecord(`2027-01-000${index + 1}`, getDate(dayCount), fields),
   );
 }

@@ -2,35 +2,34 @@ import type { TFunction } from "i18next";
 
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { RecallLot } from "@domain/recalls/recall";
-import { getMatchSection, type StockMatch } from "@domain/recalls/recallMatch";
+import { getMatchSection, type MatchSection, type StockMatch } from "@domain/recalls/recallMatch";
 import { formatLotText } from "@domain/recalls/recallText";
 
 import { capitalizeText, type Formatters } from "./formatters";
 
-const MAX_NAME_COUNT = 3;
+const ALERT_SECTIONS = ["barcode", "possible", "consumed"] as const;
+const MAX_NAME_COUNT = 2;
 const ALL_LOTS = /^tous (?:les )?lots\.?$/;
 
 /**
- * The text of Home's card and of the notification, for `matches` that need an answer. The title
- * states the most urgent kind, and the body names the items of that kind first.
+ * The text of Home's card and of the notification, for `matches` that need an answer. It names the
+ * items of the most urgent kind, and counts the others.
  */
 export function describeMatches(t: TFunction, matches: readonly StockMatch[]) {
-  const listNames = (section: string) =>
+  const listNames = (section: MatchSection) =>
     matches.filter((match) => getMatchSection(match) === section).map(({ item }) => item.name);
-  const sections = ["barcode", "possible", "consumed"] as const;
-  const section = sections.find((candidate) => listNames(candidate).length > 0) ?? "barcode";
-  const allNames = [...new Set(sections.flatMap(listNames))];
-  const shownNames = allNames.slice(0, MAX_NAME_COUNT).join(", ");
-  const hiddenCount = allNames.length - MAX_NAME_COUNT;
+  const section = ALERT_SECTIONS.find((candidate) => listNames(candidate).length > 0) ?? "barcode";
+  const sectionNames = [...new Set(listNames(section))];
+  const shownNames = sectionNames.slice(0, MAX_NAME_COUNT);
+  const hiddenCount = new Set(matches.map(({ item }) => item.name)).size - shownNames.length;
   const names =
     hiddenCount > 0
-      ? t("recalls.alert.moreNames", { names: shownNames, count: hiddenCount })
-      : shownNames;
+      ? t("recalls.alert.moreNames", { names: shownNames.join(", "), count: hiddenCount })
+      : shownNames.join(", ");
+  const bodyKey = section === "consumed" ? "recalls.alert.readAdvice" : "recalls.alert.checkLot";
   return {
-    title: t(`recalls.alert.${section}`, { count: new Set(listNames(section)).size }),
-    body: t(section === "consumed" ? "recalls.alert.readAdvice" : "recalls.alert.checkLot", {
-      names,
-    }),
+    title: t(`recalls.alert.${section}`, { count: sectionNames.length }),
+    body: t(bodyKey, { names }),
   };
 }
 

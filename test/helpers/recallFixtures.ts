@@ -12,7 +12,7 @@ import {
   buildLotBlock,
   buildRecallRecord,
   type RecallRecord,
-} from "../../dev/providers/sampleRecalls";
+} from "../../dev/providers/recallRecords";
 
 export { buildLotBlock };
 

@@ -29,7 +29,7 @@ export type Identification = {
 };
 
 function isDate(cell: string): boolean {
-  return cell.length === 10 && dateSchema.safeParse(cell).success;
+  return cell[4] === "-" && dateSchema.safeParse(cell).success;
 }
 
 /** A "|" inside a lot splits its block into short fragments, which are joined again here. */

@@ -144,7 +144,7 @@ describe("other fields", () => {
   });
 
   it("accepts a record whose optional field has another type", () => {
-    expect(parseRecall({ motif_rappel: 7 }).notice.reason).toBeNull();
+    expect(parseRecall({ motif_rappel: 7 }).reason).toBeNull();
   });
 
   it.each(["numero_fiche", "date_publication"])("rejects a record without %s", (field) => {

@@ -13,7 +13,6 @@ import {
   findRecallRisk,
   RECALL_INSTRUCTIONS,
 } from "@domain/recalls/recallVocabulary";
-import { findAllergensInText } from "@domain/safety/findAllergensInText";
 
 import { parseIdentification, type Identification } from "./recallIdentification";
 
@@ -100,7 +99,6 @@ function buildNotice(record: WireRecord): RecallNotice {
   return {
     description: record.modeles_ou_references,
     packaging: record.conditionnements,
-    reason: record.motif_rappel,
     otherRisks: splitList(record.risques_encourus).filter((label) => !findRecallRisk(label)),
     instructions: RECALL_INSTRUCTIONS.filter((instruction) => instructions.includes(instruction)),
     otherInstructions: instructionLabels.filter((_label, index) => !instructions[index]),
@@ -134,7 +132,7 @@ export const recallRecordSchema = wireSchema.transform((record): Recall => {
     title: record.libelle ?? record.modeles_ou_references ?? record.numero_fiche,
     brand: brand === null || isPlaceholderBrand(brand) ? null : brand,
     risks: [...new Set(risks)],
-    allergenIds: findAllergensInText(record.motif_rappel ?? ""),
+    reason: record.motif_rappel,
     imageUrl: findOfficialUrl(record.liens_vers_les_images),
     barcodes: listBarcodes(record, identification),
     lots: identification.lots,

@@ -1,10 +1,10 @@
 import automobile from "@iconify-icons/fluent-emoji-flat/automobile";
 import babyBottle from "@iconify-icons/fluent-emoji-flat/baby-bottle";
 import electricPlug from "@iconify-icons/fluent-emoji-flat/electric-plug";
-import plate from "@iconify-icons/fluent-emoji-flat/fork-and-knife-with-plate";
 import house from "@iconify-icons/fluent-emoji-flat/house";
 import lotionBottle from "@iconify-icons/fluent-emoji-flat/lotion-bottle";
 import parcel from "@iconify-icons/fluent-emoji-flat/package";
+import potOfFood from "@iconify-icons/fluent-emoji-flat/pot-of-food";
 import soap from "@iconify-icons/fluent-emoji-flat/soap";
 import soccerBall from "@iconify-icons/fluent-emoji-flat/soccer-ball";
 import tShirt from "@iconify-icons/fluent-emoji-flat/t-shirt";
@@ -21,7 +21,7 @@ import type { IllustrationSource } from "../media/Illustration";
 import { Thumbnail } from "../media/Thumbnail";
 
 const CATEGORY_ILLUSTRATIONS: Record<RecallCategory, IllustrationSource> = {
-  food: plate,
+  food: potOfFood,
   toys: teddyBear,
   cosmetics: lotionBottle,
   automotive: automobile,

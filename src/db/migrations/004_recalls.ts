@@ -17,7 +17,7 @@ export const RECALLS_MIGRATION = `
     title TEXT NOT NULL,
     brand TEXT,
     risks TEXT NOT NULL,
-    allergen_ids TEXT NOT NULL,
+    reason TEXT,
     image_url TEXT,
     search_text TEXT NOT NULL,
     is_seen INTEGER NOT NULL,

@@ -110,7 +110,7 @@ export async function saveRecalls(
       title: recall.title,
       brand: recall.brand,
       risks: JSON.stringify(recall.risks),
-      allergen_ids: JSON.stringify(recall.allergenIds),
+      reason: recall.reason,
       image_url: recall.imageUrl,
       search_text: normalizeText([recall.title, recall.brand, ...recall.barcodes].join(" ")),
       is_seen: Number(isSeen),

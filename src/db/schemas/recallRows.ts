@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { ALLERGEN_IDS, DATE_TYPES } from "@data/vocabulary";
+import { DATE_TYPES } from "@data/vocabulary";
 import type { FeedRecall, RecallLot, RecallNotice } from "@domain/recalls/recall";
 import type { ProductAliases, RecallCriteria } from "@domain/recalls/recallCriteria";
 import type { RecallSyncState } from "@domain/recalls/recallSync";
@@ -19,7 +19,7 @@ const nullableTextSchema = z.string().nullable();
 const textListSchema = z.array(z.string());
 
 export const FEED_RECALL_COLUMNS = `recalls.id, recalls.version, recalls.published_at,
-  recalls.category, recalls.title, recalls.brand, recalls.risks, recalls.allergen_ids,
+  recalls.category, recalls.title, recalls.brand, recalls.risks, recalls.reason,
   recalls.image_url, recalls.is_seen, recalls.missing_sync_count`;
 
 export const feedColumnsSchema = z.object({
@@ -30,7 +30,7 @@ export const feedColumnsSchema = z.object({
   title: z.string(),
   brand: nullableTextSchema,
   risks: createJsonColumnSchema(z.array(z.enum(RECALL_RISKS))),
-  allergen_ids: createJsonColumnSchema(z.array(z.enum(ALLERGEN_IDS))),
+  reason: nullableTextSchema,
   image_url: nullableTextSchema,
   is_seen: booleanColumnSchema,
   missing_sync_count: z.int(),
@@ -45,7 +45,7 @@ export function toFeedRecall(row: z.infer<typeof feedColumnsSchema>): FeedRecall
     title: row.title,
     brand: row.brand,
     risks: row.risks,
-    allergenIds: row.allergen_ids,
+    reason: row.reason,
     imageUrl: row.image_url,
     isSeen: row.is_seen,
     isWithdrawn: row.missing_sync_count >= WITHDRAWN_MISSING_SYNC_COUNT,
@@ -81,7 +81,6 @@ const noticeColumnSchema = createJsonColumnSchema(
   z.object({
     description: nullableTextSchema,
     packaging: nullableTextSchema,
-    reason: nullableTextSchema,
     otherRisks: textListSchema,
     instructions: z.array(z.enum(RECALL_INSTRUCTIONS)),
     otherInstructions: textListSchema,

@@ -1,12 +1,13 @@
 import { startOfISOWeek } from "date-fns";
 
-import type { AllergenId, DateType, ProfileAllergenId } from "@data/vocabulary";
+import type { DateType, ProfileAllergenId } from "@data/vocabulary";
 
 import type { RecallCategory, RecallInstruction, RecallRisk } from "./recallVocabulary";
 import { normalizeBarcode } from "../barcode/barcode";
 import { toCalendarDate, toLocalInstant, type CalendarDate } from "../date/calendarDate";
 import type { DietaryProfile } from "../profile/profile";
 import { findViolations } from "../safety/dietRules";
+import { findAllergensInText } from "../safety/findAllergensInText";
 
 /** One line of a notice's product identification. Any field may be missing. */
 export type RecallLot = {
@@ -31,8 +32,7 @@ export type RecallSummary = {
   /** `null` for a placeholder such as "sans marque". */
   brand: string | null;
   risks: RecallRisk[];
-  /** The allergens that the reason names. */
-  allergenIds: AllergenId[];
+  reason: string | null;
   imageUrl: string | null;
 };
 
@@ -40,7 +40,6 @@ export type RecallSummary = {
 export type RecallNotice = {
   description: string | null;
   packaging: string | null;
-  reason: string | null;
   /** Published risk labels that `RecallRisk` does not cover. */
   otherRisks: string[];
   instructions: RecallInstruction[];
@@ -97,7 +96,8 @@ export function listAvoidedAllergens(
   recall: RecallSummary,
   profile: DietaryProfile,
 ): ProfileAllergenId[] {
-  return findViolations(recall.allergenIds, profile).flatMap(({ rule }) =>
+  if (recall.reason === null || profile.allergens.length === 0) return [];
+  return findViolations(findAllergensInText(recall.reason), profile).flatMap(({ rule }) =>
     rule.kind === "allergen" ? rule.id : [],
   );
 }

@@ -51,10 +51,11 @@ export function isProductTerm(term: string): boolean {
 
 /** Splits a brand field into its real brands, each as its distinctive terms. */
 export function listBrands(brandText: string): string[][] {
-  if (isPlaceholderBrand(brandText)) return [];
-  return brandText
+  const foldedText = foldText(brandText);
+  if (PLACEHOLDER_BRAND.test(foldedText.trim())) return [];
+  return foldedText
     .split(BRAND_SEPARATORS)
-    .filter((brand) => !isPlaceholderBrand(brand))
+    .filter((brand) => !PLACEHOLDER_BRAND.test(brand.trim()))
     .map((brand) => listTerms(brand).filter((term) => !COMPANY_WORDS.has(term)))
     .filter((terms) => terms.length > 0);
 }

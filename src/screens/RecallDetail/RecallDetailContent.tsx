@@ -11,6 +11,7 @@ import { listAvoidedAllergens, type StoredRecall } from "@domain/recalls/recall"
 import { useStockMatchesQuery } from "@hooks/recallMatches";
 import { useMarkRecallSeenMutation } from "@hooks/recalls";
 
+import { DetailCard, FrenchText } from "./components/DetailCard";
 import { GuidanceCard } from "./components/GuidanceCard";
 import { LotsCard } from "./components/LotsCard";
 import { ProductCard } from "./components/ProductCard";
@@ -58,6 +59,11 @@ export function RecallDetailContent({ recall }: { recall: StoredRecall }) {
       ))}
       <GuidanceCard notice={recall.notice} />
       <RiskCard recall={recall} />
+      {recall.notice.healthAdvice ? (
+        <DetailCard title={t("recalls.detail.healthAdvice")} hasFrenchText>
+          <FrenchText text={recall.notice.healthAdvice} />
+        </DetailCard>
+      ) : null}
       <LotsCard recall={recall} />
       <ProductCard recall={recall} />
       <SourceCredit />

@@ -8,36 +8,31 @@ import { Text } from "@components/typography/Text";
 import { useProfile } from "@contexts/ProfileContext";
 import { formatRecallText } from "@domain/recalls/recallText";
 
-type DetailTitleProps = { title: string; hasFrenchText?: boolean };
+type DetailCardProps = {
+  title: string;
+  /** Marks the provider's free text as French, unless the interface is too. */
+  hasFrenchText?: boolean;
+  children: ReactNode;
+};
 
-/** Marks the provider's free text as French, unless the interface is too. */
-export function DetailTitle({ title, hasFrenchText }: DetailTitleProps) {
+export function DetailCard({ title, hasFrenchText, children }: DetailCardProps) {
   const { t } = useTranslation();
   const { language } = useProfile();
   return (
-    <Row isWrapping justify="space-between" gap="xs">
-      <Text role="heading" variant="bodyStrong">
-        {title}
-      </Text>
-      {hasFrenchText && language !== "fr" ? (
-        <Row gap="xs">
-          <Icon name="translate" size={14} color="textSecondary" />
-          <Text variant="caption" color="textSecondary">
-            {t("recalls.detail.inFrench")}
-          </Text>
-        </Row>
-      ) : null}
-    </Row>
-  );
-}
-
-export function DetailCard({
-  children,
-  ...titleProps
-}: DetailTitleProps & { children: ReactNode }) {
-  return (
     <Card gap="md">
-      <DetailTitle {...titleProps} />
+      <Row isWrapping justify="space-between" gap="xs">
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        {hasFrenchText && language !== "fr" ? (
+          <Row gap="xs">
+            <Icon name="translate" size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {t("recalls.detail.inFrench")}
+            </Text>
+          </Row>
+        ) : null}
+      </Row>
       {children}
     </Card>
   );

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Column, Row } from "@components/layout/Flex";
+import { Row } from "@components/layout/Flex";
 import { Icon, type IconName } from "@components/media/Icon";
 import { Text } from "@components/typography/Text";
 import type { ColorName } from "@constants/theme";
 import type { RecallNotice } from "@domain/recalls/recall";
 import type { RecallInstruction } from "@domain/recalls/recallVocabulary";
 
-import { DetailCard, DetailTitle, FrenchText } from "./DetailCard";
+import { DetailCard, FrenchText } from "./DetailCard";
 
 const INSTRUCTION_ICONS: Record<RecallInstruction, { name: IconName; color: ColorName }> = {
   stop_consuming: { name: "food-off-outline", color: "danger" },
@@ -20,7 +20,7 @@ const INSTRUCTION_ICONS: Record<RecallInstruction, { name: IconName; color: Colo
 
 export function GuidanceCard({ notice }: { notice: RecallNotice }) {
   const { t } = useTranslation();
-  const { instructions, otherInstructions, healthAdvice } = notice;
+  const { instructions, otherInstructions } = notice;
   return (
     <DetailCard title={t("recalls.detail.guidance")} hasFrenchText={otherInstructions.length > 0}>
       {instructions.map((instruction) => (
@@ -32,12 +32,6 @@ export function GuidanceCard({ notice }: { notice: RecallNotice }) {
       {otherInstructions.length > 0 ? <FrenchText text={otherInstructions.join("\n")} /> : null}
       {instructions.length + otherInstructions.length === 0 ? (
         <Text variant="secondary">{t("recalls.detail.noGuidance")}</Text>
-      ) : null}
-      {healthAdvice ? (
-        <Column gap="xs">
-          <DetailTitle title={t("recalls.detail.healthAdvice")} hasFrenchText />
-          <FrenchText text={healthAdvice} />
-        </Column>
       ) : null}
     </DetailCard>
   );

@@ -6,9 +6,9 @@ import type { Recall } from "@domain/recalls/recall";
 
 import { DetailCard, FrenchText } from "./DetailCard";
 
-export function RiskCard({ recall: { risks, notice } }: { recall: Recall }) {
+export function RiskCard({ recall: { risks, reason, notice } }: { recall: Recall }) {
   const { t } = useTranslation();
-  const freeText = [...notice.otherRisks, notice.reason].filter(Boolean).join("\n");
+  const freeText = [...notice.otherRisks, reason].filter(Boolean).join("\n");
   if (risks.length === 0 && freeText === "") return null;
   return (
     <DetailCard title={t("recalls.detail.risk")} hasFrenchText={freeText !== ""}>
