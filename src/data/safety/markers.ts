@@ -26,12 +26,14 @@ export const MARKERS = {
       može sadržavati, saattaa sisältää, nyomokban, может содержать, може да съдържа, อาจมี,
       עלול להכיל`,
   },
-  /** Ends a "may contain" clause: what follows is an ingredient. */
+  /** Opens a statement of the allergens present. It ends a "may contain" clause. */
+  declarationStart: { en: "contains", fr: "contient", es: "contiene", other: "enthält" },
+  /** Opens a list of ingredients. It ends a "may contain" clause. */
   ingredientsStart: {
-    en: "contains, ingredient",
-    fr: "contient, composition",
-    es: "contiene, ingrediente",
-    other: "zutaten, enthält, ingredienti, ingrediënten, składniki",
+    en: "ingredient",
+    fr: "composition",
+    es: "ingrediente",
+    other: "zutaten, ingredienti, ingrediënten, składniki",
   },
   /** Negates the next term. */
   negationBefore: {

@@ -46,6 +46,10 @@ export const DIET_STATUS_TAGS: { flag: Substance; no: string; maybe: string; unk
   },
 ];
 
+/** Wine and beer list no alcohol among their ingredients, so their category has to show it. */
+export const ALCOHOLIC_CATEGORY_TAG = "en:alcoholic-beverages";
+export const NON_ALCOHOLIC_CATEGORY_PREFIX = "en:non-alcoholic-";
+
 /** The provider gives this status only when it has recognised nearly every ingredient. */
 export const FULLY_RECOGNIZED_TAG = "en:palm-oil-free";
 

@@ -47,6 +47,14 @@ describe("sources", () => {
     expect(listSubstances(analysis, "ingredient")).toEqual(["sulphites"]);
   });
 
+  it.each([
+    [["en:alcoholic-beverages", "en:ciders"], "ingredient"],
+    [["en:alcoholic-beverages", "en:non-alcoholic-beers"], "possible"],
+  ])("takes alcohol from the categories %j as %s", (tags, evidence) => {
+    const { findings } = analyzeRecord({ ingredients_text: "Apple juice", categories_tags: tags });
+    expect(findings).toMatchObject([{ substance: "alcohol", evidence }]);
+  });
+
   it("takes from the ingredient tags what the text has no known word for", () => {
     const analysis = analyzeRecord({
       ingredients_text: "Wahoo, olive oil, salt",
@@ -131,6 +139,7 @@ describe("data gaps", () => {
     ["an address", "Distribuido por Hermanos Vidal, calle Mayor 12"],
     ["a nutrition table", "Energy 412 kcal, fat 9 g, sugars 11 g, protein 7 g, salt 1 g"],
     ["a trace warning alone", "May contain nuts and milk."],
+    ["an allergen declaration alone", "Contient des sulfites."],
     ["a free-from claim alone", "Sans gluten"],
     ["a heading alone", "Ingredients:"],
   ])("cannot verify %s", (_kind, text) => {

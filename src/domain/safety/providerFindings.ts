@@ -1,9 +1,11 @@
 import {
+  ALCOHOLIC_CATEGORY_TAG,
   ALLERGEN_TAGS,
   BROAD_INGREDIENT_TAGS,
   DIET_STATUS_TAGS,
   FULLY_RECOGNIZED_TAG,
   LABEL_TAGS,
+  NON_ALCOHOLIC_CATEGORY_PREFIX,
 } from "@data/safety/providerTags";
 import { DIETARY_LABELS, type DietaryLabel, type Substance } from "@data/safety/substances";
 import { ALLERGEN_IDS } from "@data/vocabulary";
@@ -39,7 +41,14 @@ function findInAllergenTags(tags: string[]): Finding[] {
   return [...taggedIds.map((id) => createFinding(id, "ingredient")), ...findInTagNames(otherTags)];
 }
 
-/** Returns what the provider declares: allergens, traces, additives and diet statuses. */
+function findInCategories(tags: string[]): Finding[] {
+  if (!tags.includes(ALCOHOLIC_CATEGORY_TAG)) return [];
+  // The provider files alcohol-free beer under both.
+  const isAlcoholFree = tags.some((tag) => tag.startsWith(NON_ALCOHOLIC_CATEGORY_PREFIX));
+  return [createFinding("alcohol", isAlcoholFree ? "possible" : "ingredient")];
+}
+
+/** Returns what the provider declares: allergens, traces, additives, category and diet statuses. */
 export function findDeclaredSubstances(facts: ProductFacts): Finding[] {
   const statusTags = facts.ingredientAnalysisTags;
   return [
@@ -48,6 +57,7 @@ export function findDeclaredSubstances(facts: ProductFacts): Finding[] {
       createFinding(substance, "trace"),
     ),
     ...findInTagNames(facts.additiveTags),
+    ...findInCategories(facts.categoryTags),
     ...DIET_STATUS_TAGS.flatMap(({ flag, no, maybe }) => {
       if (statusTags.includes(no)) return [createFinding(flag, "ingredient")];
       return statusTags.includes(maybe) ? [createFinding(flag, "possible")] : [];

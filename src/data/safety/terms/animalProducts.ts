@@ -39,7 +39,7 @@ export const honey: TermSet = {
 
 export const nonVegetarian: TermSet = {
   certain: {
-    en: `animal|calf rennet, bone phosphate|char, elastin, mealworm, cricket flour|powder, insect,
+    en: `animal|calf rennet, bone phosphate|char, elastin, mealworm, cricket, grasshopper, insect,
       sea urchin, jellyfish, chondroitin, castoreum`,
     fr: `présure animale, présure de veau|chevreau|agneau, insecte, grillon, ver de farine, oursin,
       élastine, chondroïtine`,

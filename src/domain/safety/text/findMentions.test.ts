@@ -109,6 +109,10 @@ describe("preparations", () => {
     expect(findInText("chapelure et épices (poivre, ail)")).toEqual(["gluten"]);
   });
 
+  it("keeps the alcohol of a beer whose ingredients are listed", () => {
+    expect(findInText("beer (water, barley, hops)")).toEqual(["alcohol", "gluten"]);
+  });
+
   it.each(["gluten-free breadcrumbs", "chapelure sans gluten", "pan rallado sin gluten"])(
     "follows the claim in %j",
     (text) => {

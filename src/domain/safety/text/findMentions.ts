@@ -86,7 +86,9 @@ function isRuledOut(
   if (term.kind === "lookAlikes" || qualifier === "negated") return true;
   if (qualifier === "imitation" && IMITATED_SUBSTANCES.includes(term.substance)) return true;
   if (term.kind === "standalone" && !isWholeIngredient(text.tokens, term)) return true;
-  if (isPreparation(term) && hasOwnIngredients(text.tokens, term)) return true;
+  // The alcohol of a beer comes from fermentation, so its ingredients do not show it.
+  const isFullyListed = term.substance !== "alcohol";
+  if (isPreparation(term) && isFullyListed && hasOwnIngredients(text.tokens, term)) return true;
   if (!isPreparation(term) && term.substance !== "unspecified_meat") return false;
 
   return findNeighbours(text, term, termIndex).some((other) => {

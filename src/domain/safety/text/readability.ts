@@ -7,6 +7,7 @@ import {
 import { isCommonWord } from "./findTerms";
 import type { ParsedText } from "./parseText";
 import { isWord, type Token } from "./tokenize";
+import { isTraceClauseWord } from "./traceClauses";
 import { defineWordSet } from "./wordSet";
 
 const MIN_COUNTED_WORD_LENGTH = 3;
@@ -55,18 +56,19 @@ function isNutritionTable({ tokens }: ParsedText): boolean {
   return tokens.filter(isWord).slice(0, OPENING_WORD_COUNT).some(isNutritionWord);
 }
 
-/** A text that only says "May contain nuts" lists no ingredients. */
-function hasOnlyTraces({ tokens, markers }: ParsedText): boolean {
-  const [firstMarker] = markers;
-  if (firstMarker?.value !== "traceStart") return false;
-  if (markers.some(({ value }) => value === "ingredientsStart")) return false;
-  const isOneSentence = !tokens.slice(0, -1).some(({ kind }) => kind === ".");
-  return isOneSentence && !tokens.slice(0, firstMarker.start).some(isCountedWord);
+/** "May contain nuts" or "Contains sulphites", with no other food named, lists no ingredients. */
+function isAllergenStatement({ tokens, markers, termRanges }: ParsedText): boolean {
+  const [marker] = markers;
+  if (marker?.value !== "traceStart" && marker?.value !== "declarationStart") return false;
+  if (tokens.slice(0, marker.start).some(isCountedWord)) return false;
+  return !tokens.some(
+    (token, index) => !termRanges[index] && isCommonWord(token) && !isTraceClauseWord(token),
+  );
 }
 
 /** Tells whether `text` is recognisably something else than an ingredient list. */
 export function isOtherContent(text: ParsedText): boolean {
-  return isNutritionTable(text) || hasOnlyTraces(text);
+  return isNutritionTable(text) || isAllergenStatement(text);
 }
 
 /** Tells whether `text` is an ingredient list in a supported language. */

@@ -5,7 +5,7 @@ import { isConjunction, isSentenceStart, type Marker, type ParsedText } from "./
 import type { Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
 
-const isTraceClauseWord = defineWordSet(TRACE_CLAUSE_WORDS);
+export const isTraceClauseWord = defineWordSet(TRACE_CLAUSE_WORDS);
 const isStapleWord = defineWordSet(STAPLE_WORDS);
 
 /** Tells whether `token` belongs to an ingredient rather than to a list of allergens. */
@@ -45,7 +45,8 @@ function findClauseEnd({ tokens }: ParsedText, marker: Marker, limit: number): n
 export function findTraceClauses(text: ParsedText): boolean[] {
   const isTrace = new Array<boolean>(text.tokens.length).fill(false);
   const boundaries = text.markers.filter(
-    ({ value }) => value === "traceStart" || value === "ingredientsStart",
+    ({ value }) =>
+      value === "traceStart" || value === "declarationStart" || value === "ingredientsStart",
   );
   boundaries.forEach((marker, index) => {
     if (marker.value !== "traceStart") return;
