@@ -130,7 +130,7 @@ describe("choosing tree nuts", () => {
   ])("asks about peanuts, and follows the answer %j", async (answer, expectedAllergens) => {
     const app = await chooseTreeNuts();
 
-    await app.user.press(screen.getByRole("button", { name: answer }));
+    await app.user.press(await screen.findByRole("button", { name: answer }));
 
     await waitFor(async () =>
       expect((await getProfile(app.session.database)).allergens).toEqual(expectedAllergens),

@@ -5,7 +5,7 @@ import { DIETS, type ProfileAllergenId } from "@data/vocabulary";
 import type { DietaryProfile } from "@domain/profile/profile";
 import { requiresCertification } from "@domain/safety/dietRules";
 
-import { PeanutsQuestion } from "./PeanutsQuestion";
+import { PeanutsSheet } from "./PeanutsSheet";
 import { Chip } from "../buttons/Chip";
 import { ChipGroup } from "../buttons/ChipGroup";
 import { ChipSelect } from "../forms/ChipSelect";
@@ -46,9 +46,7 @@ export function DietaryProfileFields({
 
   function toggleAllergen(id: ProfileAllergenId) {
     const isAdded = !allergens.includes(id);
-    if (id === "tree_nuts" || id === "peanuts") {
-      setIsAskingAboutPeanuts(id === "tree_nuts" && isAdded && !allergens.includes("peanuts"));
-    }
+    setIsAskingAboutPeanuts(id === "tree_nuts" && isAdded && !allergens.includes("peanuts"));
     onChange({
       allergens: isAdded ? [...allergens, id] : allergens.filter((other) => other !== id),
       diet,
@@ -71,7 +69,7 @@ export function DietaryProfileFields({
           ))}
         </ChipGroup>
         {isAskingAboutPeanuts ? (
-          <PeanutsQuestion
+          <PeanutsSheet
             onAccept={() => toggleAllergen("peanuts")}
             onDecline={() => setIsAskingAboutPeanuts(false)}
           />

@@ -117,6 +117,11 @@ describe("names", () => {
     },
   );
 
+  it("quotes each translation of the name", () => {
+    const { findings } = analyzeRecord({ product_name: "Walnuts", product_name_es: "Nueces" });
+    expect(findings[0]?.localizedWords).toEqual({ es: ["nueces"] });
+  });
+
   it("ignores the name when the ingredients were read", () => {
     const analysis = analyzeRecord({ product_name: "Fish seasoning", ingredients_text: "Salt" });
     expect(analysis.findings).toEqual([]);

@@ -1,7 +1,8 @@
-import type { DietaryLabel, Substance } from "@data/safety/substances";
+import type { DietaryLabel } from "@data/safety/substances";
 import { LANGUAGES, type Language } from "@data/vocabulary";
 
-import { selectStrongest, summarizeMentions } from "./findings";
+import { analyzeText, type TextAnalysis } from "./analyzeText";
+import { selectStrongest } from "./findings";
 import type { DataGap, Finding, ProductAnalysis } from "./productAnalysis";
 import {
   findDeclaredSubstances,
@@ -10,9 +11,6 @@ import {
   findUndecidedDiets,
   hasProviderAnalysis,
 } from "./providerFindings";
-import { findMentions, type Mention } from "./text/findMentions";
-import { parseText } from "./text/parseText";
-import { isOtherContent, isReadable } from "./text/readability";
 import type { ProductFacts } from "../product/productFacts";
 
 /** Increment when a rule or a term changes, so that stored analyses are recomputed. */
@@ -20,51 +18,20 @@ export const ANALYZER_VERSION = 1;
 
 export const MAX_INGREDIENTS_LENGTH = 20_000;
 
-type TextAnalysis = {
-  findings: Finding[];
-  /** The substances that the text has any word for, even a negated one or a look-alike. */
-  namedSubstances: Set<Substance>;
-  isReadable: boolean;
-  isOtherContent: boolean;
-};
-
-/** The bread of a product labelled gluten-free is not ordinary bread. */
-function isExcludedByLabel({ substance, isPreparation }: Mention, labels: DietaryLabel[]): boolean {
-  if (!isPreparation) return false;
-  if (substance === "gluten") return labels.includes("gluten_free");
-  const isMeat = substance === "pork" || substance === "unspecified_meat";
-  if (isMeat && labels.includes("vegetarian")) return true;
-  return (isMeat || substance === "milk" || substance === "eggs") && labels.includes("vegan");
-}
-
 function isInOtherLanguage({ ingredientsLanguageCode }: ProductFacts): boolean {
   return (
     ingredientsLanguageCode !== null && !LANGUAGES.some((code) => code === ingredientsLanguageCode)
   );
 }
 
-function analyzeText(
-  text: string,
-  labels: DietaryLabel[],
-  isDeclaredForeign = false,
-): TextAnalysis {
-  const parsedText = parseText(text);
-  const mentions = findMentions(parsedText).filter((item) => !isExcludedByLabel(item, labels));
-  return {
-    findings: summarizeMentions(text, mentions),
-    namedSubstances: new Set(parsedText.terms.map(({ substance }) => substance)),
-    isReadable: isReadable(parsedText, isDeclaredForeign),
-    isOtherContent: isOtherContent(parsedText),
-  };
-}
-
 function findInNames(names: (string | null)[], labels: DietaryLabel[]): Finding[] {
   return names
-    .flatMap((name) => analyzeText(name?.slice(0, MAX_INGREDIENTS_LENGTH) ?? "", labels).findings)
+    .filter((name) => name !== null)
+    .flatMap((name) => analyzeText(name.slice(0, MAX_INGREDIENTS_LENGTH), labels).findings)
     .map((finding) => ({ ...finding, evidence: "name" }));
 }
 
-/** The provider knows words that we do not, but it also takes "cocoa butter" with a typo for butter. */
+/** The provider's parser knows more words, but misreads negations, so it only fills the gaps. */
 function findUnnamedSubstances(facts: ProductFacts, texts: TextAnalysis[]): Finding[] {
   return findParsedSubstances(facts).filter(
     ({ substance }) =>
@@ -83,10 +50,10 @@ function findDataGap(facts: ProductFacts, texts: TextAnalysis[]): DataGap | null
 /** Lets the banner quote the translation that is on screen. */
 function addLocalizedWords(
   finding: Finding,
-  getFindings: (language: Language) => Finding[] | undefined,
+  translations: { language: Language; findings: Finding[] }[],
 ): Finding {
-  const entries = LANGUAGES.flatMap((language) => {
-    const words = getFindings(language)?.find(
+  const entries = translations.flatMap(({ language, findings }) => {
+    const words = findings.find(
       ({ substance, evidence }) => substance === finding.substance && evidence === finding.evidence,
     )?.words;
     return words && words.join() !== finding.words.join() ? [[language, words]] : [];
@@ -110,18 +77,24 @@ export function analyzeProduct(facts: ProductFacts): ProductAnalysis {
   const dataGap = texts.length < sourceTexts.length ? "too_long" : findDataGap(facts, texts);
 
   const hasReadText = texts.some((text) => text.isReadable);
+  const needsNames = !hasReadText || dataGap !== null;
   const names = [facts.name, ...Object.values(facts.localizedNames), facts.genericName];
   const findings = selectStrongest([
     ...texts.flatMap((text) => text.findings),
     ...findDeclaredSubstances(facts),
     ...findUnnamedSubstances(facts, texts),
     ...(hasReadText || dataGap ? [] : findUndecidedDiets(facts)),
-    ...(hasReadText && !dataGap ? [] : findInNames(names, labels)),
+    ...(needsNames ? findInNames(names, labels) : []),
   ]);
-  const getLocalizedFindings = (language: Language) =>
-    analysesByText.get(facts.localizedIngredientsTexts[language] ?? "")?.findings;
+  const translations = LANGUAGES.map((language) => ({
+    language,
+    findings: [
+      ...(analysesByText.get(facts.localizedIngredientsTexts[language] ?? "")?.findings ?? []),
+      ...(needsNames ? findInNames([facts.localizedNames[language] ?? null], labels) : []),
+    ],
+  }));
   return {
-    findings: findings.map((finding) => addLocalizedWords(finding, getLocalizedFindings)),
+    findings: findings.map((finding) => addLocalizedWords(finding, translations)),
     labels,
     dataGap,
   };

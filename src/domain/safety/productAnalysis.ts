@@ -11,7 +11,7 @@ export const EVIDENCE_KINDS = [
   "trace",
   /** An ambiguous ingredient (oats, bacon flavour), or the provider's "maybe" status. */
   "possible",
-  /** A word in the name of a product that has no readable ingredients. */
+  /** A word in the name of a product that has no readable text. */
   "name",
 ] as const;
 export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
@@ -21,7 +21,7 @@ const findingSchema = z.object({
   evidence: z.enum(EVIDENCE_KINDS),
   /** The first few words that name the substance, as printed. Empty if only a tag names it. */
   words: z.array(z.string()),
-  /** The words of each translation of the ingredients, where they differ from `words`. */
+  /** The words of each translation of the record, where they differ from `words`. */
   localizedWords: z.partialRecord(z.enum(LANGUAGES), z.array(z.string())).optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;

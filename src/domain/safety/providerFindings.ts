@@ -17,7 +17,7 @@ import { isReadable } from "./text/readability";
 import type { ProductFacts } from "../product/productFacts";
 import { splitWords } from "../text/normalize";
 
-/** The share of ingredient tags that the provider must have recognised in a text that we cannot read. */
+/** The share of ingredient tags that the provider must have recognised in an unreadable text. */
 const MIN_RECOGNIZED_TAG_SHARE = 0.5;
 
 function removeLanguagePrefix(tag: string): string {
