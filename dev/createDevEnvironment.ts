@@ -1,4 +1,3 @@
-import { getProfile } from "@db/repositories/profileRepository";
 import { navigationRef } from "@navigation/navigationRef";
 import type { CameraService } from "@services/camera/CameraService";
 import type { Services } from "@services/Services";
@@ -103,8 +102,8 @@ export function createDevEnvironment(platform: Services, clock: AdjustableClock)
     loadSampleData: async () => seedKitchen(await getSession()),
     /** Opens the scanner if no camera is showing, and reports `barcode` to it. */
     async scanBarcode(barcode: string) {
-      const { hasCompletedFirstRun } = await getProfile((await getSession()).database);
-      if (!hasCompletedFirstRun) throw new Error("Finish the first run before scanning.");
+      const hasScanner = navigationRef.getRootState()?.routeNames.includes("Scanner");
+      if (!hasScanner) throw new Error("Finish the first run before scanning.");
       if (!camera.isPreviewMounted()) navigationRef.navigate("Scanner", undefined, { pop: true });
       camera.simulateScan(barcode);
     },
