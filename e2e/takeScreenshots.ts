@@ -2,17 +2,14 @@
 import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import { basename, join } from "node:path";
 
-import type { Browser } from "playwright-core";
-
 import { buildPreview } from "./harness/buildPreview";
 import { writeContactSheets, type Screenshot } from "./harness/contactSheet";
-import { launchChromium } from "./harness/launchChromium";
 import { createPreviewApp } from "./harness/PreviewApp";
 import type { Scenarios } from "./harness/Scenario";
 import { parseScreenshotOptions, type ScreenshotOptions } from "./harness/screenshotOptions";
 import { servePreview } from "./harness/servePreview";
 
-type Run = ScreenshotOptions & { browser: Browser; origin: string };
+type Run = ScreenshotOptions & { origin: string };
 type NamedScenario = [name: string, scenario: Scenarios[string]];
 
 const SCENARIO_DIRECTORY = join(__dirname, "screenshots");
@@ -32,7 +29,7 @@ async function loadScenarios(feature: string, filters: string[]): Promise<NamedS
 
 /** A scenario that throws is reported, and captured as it stands. */
 async function runScenario(run: Run, outputDirectory: string, [name, scenario]: NamedScenario) {
-  const app = await createPreviewApp(run.browser, run.origin, run.preview);
+  const app = await createPreviewApp(run.origin, run.preview);
   const location = `${basename(outputDirectory)}/${name}`;
   const screenshots: Screenshot[] = [];
 
@@ -54,7 +51,7 @@ async function runScenario(run: Run, outputDirectory: string, [name, scenario]: 
     await capture(`FAILED ${name}`);
   }
   for (const error of app.errors) reportFailure(location, error);
-  await app.page.context().close();
+  await app.close();
   return screenshots;
 }
 
@@ -69,25 +66,23 @@ async function captureFeature(run: Run, feature: string, scenarios: NamedScenari
   }
   const pathPrefix = join(outputDirectory, "sheet");
   const screenWidth = run.preview.viewport.width;
-  const sheetPaths = await writeContactSheets(run.browser, pathPrefix, screenshots, screenWidth);
+  const sheetPaths = await writeContactSheets(pathPrefix, screenshots, screenWidth);
   console.log(`${feature}: ${screenshots.length} states in ${sheetPaths.join(" ")}`);
 }
 
 async function takeScreenshots(options: ScreenshotOptions): Promise<void> {
   buildPreview();
   const server = await servePreview();
-  const browser = await launchChromium();
   try {
     let scenarioCount = 0;
     for (const feature of readdirSync(SCENARIO_DIRECTORY).map((name) => basename(name, ".ts"))) {
       const scenarios = await loadScenarios(feature, options.filters);
       if (scenarios.length === 0) continue;
       scenarioCount += scenarios.length;
-      await captureFeature({ ...options, browser, origin: server.origin }, feature, scenarios);
+      await captureFeature({ ...options, origin: server.origin }, feature, scenarios);
     }
     if (scenarioCount === 0) reportFailure(options.filters.join(" "), "no scenario matches");
   } finally {
-    await browser.close();
     server.close();
   }
 }

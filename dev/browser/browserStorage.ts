@@ -23,10 +23,13 @@ export const browserSqliteDriver: SqliteDriver = {
   hasDatabaseFile: async () => localStorage.getItem(FILE_MARKER_ITEM) !== null,
   async openConnection() {
     const connection = await openExpoConnection();
+    // Creating and deleting journal files is by far the slowest part of a write in a browser.
+    await connection.executeScript("PRAGMA temp_store = MEMORY; PRAGMA journal_mode = TRUNCATE");
     localStorage.setItem(FILE_MARKER_ITEM, "true");
     return { ...connection, verifyCipher: async () => {} };
   },
   async deleteDatabaseFiles() {
+    await deleteDatabaseAsync(`${DATABASE_FILE_NAME}-journal`);
     await deleteDatabaseAsync(DATABASE_FILE_NAME);
     localStorage.removeItem(FILE_MARKER_ITEM);
   },

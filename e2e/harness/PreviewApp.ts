@@ -1,4 +1,4 @@
-import type { Browser, Locator, Page } from "playwright-core";
+import type { Locator, Page } from "playwright-core";
 
 import type { Profile } from "@domain/profile/profile";
 import { i18n } from "@i18n/i18n";
@@ -41,9 +41,9 @@ function waitForIdle(page: Page): Promise<void> {
 }
 
 /** Loads the preview with an empty database. The app mounts on `launch`, `navigate` or `openTab`. */
-export async function createPreviewApp(browser: Browser, origin: string, options: PreviewOptions) {
+export async function createPreviewApp(origin: string, options: PreviewOptions) {
   const { language = "en", textScale = 1, isFirstRun = false } = options;
-  const { page, errors } = await openPage(browser, origin, options);
+  const { page, errors, close } = await openPage(origin, options);
   let isLaunched = false;
 
   /** Runs `callback` in the page: it sees `argument`, which must be JSON, and no outer variable. */
@@ -101,6 +101,7 @@ export async function createPreviewApp(browser: Browser, origin: string, options
   return {
     page,
     errors,
+    close,
     language,
     /** The app's texts in `language`, so that one script runs in every language. */
     t: i18n.getFixedT(language),

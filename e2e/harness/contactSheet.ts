@@ -1,4 +1,4 @@
-import type { Browser } from "playwright-core";
+import { launchChromium } from "./launchChromium";
 
 export type Screenshot = { stateName: string; image: Buffer };
 
@@ -9,12 +9,12 @@ const GAP = 16;
 
 /** Writes `screenshots` side by side, labelled, to `pathPrefix`-1.png, -2.png and so on. */
 export async function writeContactSheets(
-  browser: Browser,
   pathPrefix: string,
   screenshots: Screenshot[],
   screenWidth: number,
 ): Promise<string[]> {
-  const page = await browser.newPage({ viewport: { width: 2400, height: 600 } });
+  const browser = await launchChromium({ viewport: { width: 2400, height: 600 } });
+  const page = await browser.newPage();
   const sheetPaths: string[] = [];
   for (let offset = 0; offset < screenshots.length; offset += SCREENSHOTS_PER_SHEET) {
     const figures = screenshots.slice(offset, offset + SCREENSHOTS_PER_SHEET).map(
@@ -40,6 +40,6 @@ export async function writeContactSheets(
     await page.locator("main").screenshot({ path });
     sheetPaths.push(path);
   }
-  await page.close();
+  await browser.close();
   return sheetPaths;
 }

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-import { chromium, type Browser } from "playwright-core";
+import { chromium, type BrowserContext, type BrowserContextOptions } from "playwright-core";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
@@ -16,8 +16,16 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
-  return chromium.launch({
+/**
+ * Starts a browser on a temporary profile, which is deleted when it closes. An incognito context
+ * would be cheaper to open, but its file system makes SQLite several times slower.
+ */
+export function launchChromium(
+  options: BrowserContextOptions = {},
+  extraArguments: string[] = [],
+): Promise<BrowserContext> {
+  return chromium.launchPersistentContext("", {
+    ...options,
     executablePath: findChromium(),
     args: [
       "--disable-gpu",
