@@ -4,6 +4,7 @@ import { listActiveStockItems } from "@db/repositories/stockRepository";
 import type { StockDraft } from "@domain/stock/stockItem";
 import { updateStockItem } from "@workflows/stock/changeStockItem";
 
+import { UNKNOWN_BARCODE } from "../../dev/providers/sampleProducts";
 import { renderApp, type TestApp } from "../helpers/renderApp";
 import { addTestStockItem, getDateIn } from "../helpers/stockFixtures";
 
@@ -20,9 +21,14 @@ async function openSavedItem(overrides: Partial<StockDraft>) {
   });
   await app.user.press(await screen.findByRole("tab", { name: "Stock" }));
   if (overrides.location === "freezer") await selectOption(app, "Freezer 1");
-  await pressButton(app, /^Milk/);
+  await pressButton(app, overrides.name ?? "Milk");
   await screen.findByRole("switch", { name: /Opened/ });
   return app;
+}
+
+function openUnnamedItem() {
+  const barcode = UNKNOWN_BARCODE;
+  return openSavedItem({ barcode, name: barcode, foodId: null, isDateEstimated: true });
 }
 
 async function pressButton({ user }: TestApp, name: string | RegExp) {
@@ -165,6 +171,24 @@ describe("editing a saved item", () => {
     await pressButton(app, "Save");
 
     await expectStock(app, [{ brand: "Belle Prairie", quantity: "2" }]);
+  });
+
+  it("places and dates an unnamed barcode once it is named", async () => {
+    const app = await openUnnamedItem();
+    await app.user.type(screen.getByLabelText("Name"), "Rice");
+
+    await pressButton(app, "Save");
+
+    await expectStock(app, [{ name: "Rice", location: "pantry", expiryDate: expect.any(String) }]);
+  });
+
+  it("keeps the barcode as the name when the name is left blank", async () => {
+    const app = await openUnnamedItem();
+    await pressButton(app, "Increase: Quantity");
+
+    await pressButton(app, "Save");
+
+    await expectStock(app, [{ name: UNKNOWN_BARCODE, quantity: "2" }]);
   });
 
   it("uses a part of the item", async () => {

@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -53,6 +54,7 @@ type StockSwipeableProps = {
 export function StockSwipeable({ item, actions, children }: StockSwipeableProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [item.id]);
 
   // A recycled row must not inherit the open position of the item that it showed before.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
@@ -73,13 +75,17 @@ export function StockSwipeable({ item, actions, children }: StockSwipeableProps)
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderLeftActions={() => <ActionPane action="consume" />}
       renderRightActions={() => <ActionPane action="discard" />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={commitSwipe}
     >
-      {children}
+      <View style={isSwiping && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  // A row that is sliding takes no press, which would open the editor of an item that is leaving.
+  inert: { pointerEvents: "none" },
   pane: { flex: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
 });

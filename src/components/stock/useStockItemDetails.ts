@@ -18,7 +18,8 @@ export function useStockItemDetails(item: StockItem, showsLocation: boolean): st
     if (dueDate === item.useWithinDate) return t("stock.row.useWithin", { date });
     if (item.isDateEstimated) return t("stock.row.estimated", { date });
     const isDateInBadge = formatRelativeDay(dueDate, today) === date;
-    return isDateInBadge ? null : t(`stock.row.${item.dateType}`, { date });
+    const dateType = t(`stock.row.${item.dateType}`);
+    return isDateInBadge ? dateType : `${dateType} ${date}`;
   }
 
   const parts = [

@@ -55,9 +55,11 @@ function refreshEstimate(draft: StockDraft, context: RevisionContext): StockDraf
 function applyName(draft: StockDraft, name: string, context: RevisionContext): StockDraft {
   const hasProduct = draft.barcode !== null && !hasPlaceholderName(draft);
   if (name === draft.name || hasProduct || draft.isFoodUserSet) return { ...draft, name };
-  const { foodId, category } = identifyName(name);
+  const { foodId, category, location } = identifyName(name);
   if (foodId === null || foodId === draft.foodId) return { ...draft, name };
-  return refreshEstimate({ ...draft, name, foodId, category }, context);
+  const lacksLocation = hasPlaceholderName(draft) && !draft.isLocationUserSet;
+  const identified = { ...draft, name, foodId, category, ...(lacksLocation && { location }) };
+  return refreshEstimate(identified, context);
 }
 
 function applyFreezerDate(draft: StockDraft, today: CalendarDate): StockDraft {

@@ -33,8 +33,8 @@ export const stock = {
     best_before: "Best before",
   },
   row: {
-    use_by: "use by {{date}}",
-    best_before: "best before {{date}}",
+    use_by: "use by",
+    best_before: "best before",
     estimated: "around {{date}}",
     useWithin: "until {{date}}",
     opened: "opened",

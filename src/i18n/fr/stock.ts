@@ -36,8 +36,8 @@ export const stock: Translation<typeof source> = {
     best_before: "De préférence avant",
   },
   row: {
-    use_by: "DLC {{date}}",
-    best_before: "DDM {{date}}",
+    use_by: "DLC",
+    best_before: "DDM",
     estimated: "vers le {{date}}",
     useWithin: "jusqu’au {{date}}",
     opened: "entamé",

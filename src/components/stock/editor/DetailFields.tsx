@@ -1,33 +1,36 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DATE_TYPES } from "@data/vocabulary";
-import { hasPlaceholderName } from "@domain/stock/stockItem";
 
 import type { StockForm } from "./useStockForm";
 import { Button } from "../../buttons/Button";
+import { ButtonRow } from "../../buttons/ButtonRow";
 import { FoodPicker } from "../../food/FoodPicker";
 import { FormTextField } from "../../forms/FormTextField";
 import { SegmentedControl } from "../../forms/SegmentedControl";
 
-type DetailFieldsProps = { form: StockForm; includesName: boolean };
+type DetailFieldsProps = { form: StockForm; includesName: boolean; removeButton: ReactNode };
 
-/** The fields that most items never need. They stay collapsed unless one needs attention. */
-export function DetailFields({ form, includesName }: DetailFieldsProps) {
+/** The fields that most items never need. They stay collapsed unless one is invalid. */
+export function DetailFields({ form, includesName, removeButton }: DetailFieldsProps) {
   const { t } = useTranslation();
-  const { control, errors, draft, baseDraft, applyChoices } = form;
-  const [isExpanded, setIsExpanded] = useState(hasPlaceholderName(baseDraft));
+  const { control, errors, draft, applyChoices } = form;
+  const [isExpanded, setIsExpanded] = useState(false);
   const hasError = Boolean((includesName && errors.name) || errors.brand || errors.lot);
 
   if (!isExpanded && !hasError) {
     return (
-      <Button
-        variant="plain"
-        size="small"
-        icon="chevron-down"
-        label={t("stock.editor.moreDetails")}
-        onPress={() => setIsExpanded(true)}
-      />
+      <ButtonRow>
+        <Button
+          variant="plain"
+          size="small"
+          icon="chevron-down"
+          label={t("stock.editor.moreDetails")}
+          onPress={() => setIsExpanded(true)}
+        />
+        {removeButton}
+      </ButtonRow>
     );
   }
   return (
@@ -56,6 +59,7 @@ export function DetailFields({ form, includesName }: DetailFieldsProps) {
         autoCorrect={false}
       />
       <FoodPicker value={draft.foodId} onChange={(foodId) => applyChoices({ foodId })} />
+      {removeButton}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { Card } from "../../layout/Card";
 
 const PRESET_DAY_COUNTS = {
   fridge: [3, 7, 14],
-  freezer: [30, 90, 180],
+  freezer: [90, 180, 365],
   pantry: [7, 30, 365],
 };
 

@@ -10,10 +10,10 @@ import { ChipGroup } from "../../buttons/ChipGroup";
 import { FormTextField } from "../../forms/FormTextField";
 import { Column } from "../../layout/Flex";
 
-/** The name of a new item, with completions from the user's history and the catalog. */
+/** The name of a new or unnamed item, with completions from the user's history and the catalog. */
 export function NameField({ form }: { form: StockForm }) {
   const { t } = useTranslation();
-  const { name } = form.draft;
+  const name = form.typedName;
   const { data: names = [] } = useStockNamesQuery(name);
 
   function selectName(selectedName: string) {
@@ -28,7 +28,7 @@ export function NameField({ form }: { form: StockForm }) {
         name="name"
         label={t("common.fields.name")}
         placeholder={t("stock.editor.namePlaceholder")}
-        autoFocus={name === ""}
+        autoFocus={form.draft.name === ""}
         returnKeyType="done"
       />
       {names.length > 0 && !names.includes(name) ? (

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { countPacks } from "@domain/stock/quantity";
-import type { StockItem } from "@domain/stock/stockItem";
+import { hasPlaceholderName, type StockItem } from "@domain/stock/stockItem";
 import { getAddedDate } from "@domain/stock/suggestion";
 import { useFormatters } from "@hooks/useFormatters";
 import { useStockActions } from "@hooks/useStockActions";
@@ -85,6 +85,7 @@ export function StockEditor({ target }: { target: StockEditorTarget }) {
   const [isUsingPart, setIsUsingPart] = useState(false);
   const { draft, baseDraft, hasChanges } = form;
   const isNameTyped = target.kind === "add" && !target.subject;
+  const needsName = isNameTyped || hasPlaceholderName(baseDraft);
 
   if (target.kind === "edit" && isUsingPart) {
     return <PartialUseForm item={target.item} onBack={() => setIsUsingPart(false)} />;
@@ -117,15 +118,18 @@ export function StockEditor({ target }: { target: StockEditorTarget }) {
       footer={footer}
       hasUnsavedChanges={hasChanges}
     >
-      {isNameTyped ? <NameField form={form} /> : null}
+      {needsName ? <NameField form={form} /> : null}
       <LocationField form={form} />
       <AmountFields form={form} />
       <ExpiryFields form={form} />
       {target.kind === "edit" ? (
         <SavedItemLinks item={target.item} isDisabled={hasChanges} />
       ) : null}
-      <DetailFields form={form} includesName={!isNameTyped} />
-      {target.kind === "add" ? null : <RemoveButton target={target} />}
+      <DetailFields
+        form={form}
+        includesName={!needsName}
+        removeButton={target.kind !== "add" && <RemoveButton target={target} />}
+      />
     </SheetContent>
   );
 }

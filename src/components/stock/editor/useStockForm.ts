@@ -12,7 +12,7 @@ import {
   optionalTextFieldSchema,
 } from "@domain/input/fieldSchemas";
 import { reviseDraft, type StockChoices } from "@domain/stock/revision";
-import type { StockDraft } from "@domain/stock/stockItem";
+import { hasPlaceholderName, type StockDraft } from "@domain/stock/stockItem";
 import { createStockDraft, createTypedSubject, getAddedDate } from "@domain/stock/suggestion";
 import { useStockHistoryQuery } from "@hooks/stock";
 import { useFormatters } from "@hooks/useFormatters";
@@ -20,9 +20,13 @@ import { useToday } from "@hooks/useToday";
 
 import type { StockEditorTarget } from "./StockEditorTarget";
 
-function createFormSchema(language: Language) {
+/** A blank name becomes `placeholderName`, which is empty unless a barcode stands in for it. */
+function createFormSchema(language: Language, placeholderName: string) {
   return z.object({
-    name: nameFieldSchema,
+    name: z
+      .string()
+      .transform((text) => text.trim() || placeholderName)
+      .pipe(nameFieldSchema),
     brand: optionalTextFieldSchema,
     lot: optionalTextFieldSchema,
     quantity: createQuantityFieldSchema(language),
@@ -30,13 +34,9 @@ function createFormSchema(language: Language) {
   });
 }
 
-function getInitialValues(target: StockEditorTarget) {
+function getExistingDraft(target: StockEditorTarget): StockDraft | null {
   return match(target)
-    .returnType<Partial<StockDraft>>()
-    .with({ kind: "add" }, ({ subject, name }) => ({
-      name: subject?.name ?? name,
-      brand: subject?.brand,
-    }))
+    .with({ kind: "add" }, () => null)
     .with({ kind: "edit" }, ({ item }) => item)
     .with({ kind: "draft" }, ({ draft }) => draft)
     .exhaustive();
@@ -52,38 +52,37 @@ export function useStockForm(target: StockEditorTarget) {
   const { language } = useProfile();
   const { formatDecimalInput } = useFormatters();
   const today = useToday();
-  const initialValues = getInitialValues(target);
+  const addTarget = target.kind === "add" ? target : null;
+  const existingDraft = getExistingDraft(target);
+  const knownSubject = existingDraft ?? addTarget?.subject;
+  const placeholderName = knownSubject && hasPlaceholderName(knownSubject) ? knownSubject.name : "";
+
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(createFormSchema(language)),
+    resolver: zodResolver(createFormSchema(language, placeholderName)),
     defaultValues: {
-      name: initialValues.name ?? "",
-      brand: initialValues.brand ?? "",
-      lot: initialValues.lot ?? "",
-      quantity: formatDecimalInput(initialValues.quantity ?? "1"),
-      unit: initialValues.unit ?? "pcs",
+      name: placeholderName ? "" : (knownSubject?.name ?? addTarget?.name ?? ""),
+      brand: knownSubject?.brand ?? "",
+      lot: existingDraft?.lot ?? "",
+      quantity: formatDecimalInput(existingDraft?.quantity ?? "1"),
+      unit: existingDraft?.unit ?? "pcs",
     },
   });
   const { isDirty, errors } = useFormState({ control });
-  const name = useWatch({ control, name: "name" }).trim();
+  const typedName = useWatch({ control, name: "name" }).trim();
   const [choices, setChoices] = useState<StockChoices>({});
 
-  const source = match(target)
-    .with({ kind: "add" }, ({ subject, location }) => ({
-      subject: subject ?? createTypedSubject(name, language, location),
-      existingDraft: null,
-    }))
-    .with({ kind: "edit" }, ({ item }) => ({ subject: item, existingDraft: item }))
-    .with({ kind: "draft" }, ({ draft }) => ({ subject: draft, existingDraft: draft }))
-    .exhaustive();
-  const { data } = useStockHistoryQuery(source.subject);
+  const name = typedName || placeholderName;
+  const subject = knownSubject ?? createTypedSubject(name, language, addTarget?.location);
+  const { data } = useStockHistoryQuery(subject);
   const history = data?.history ?? [];
-  const baseDraft = source.existingDraft ?? createStockDraft(source.subject, history, today);
+  const baseDraft = existingDraft ?? createStockDraft(subject, history, today);
   const addedDate = target.kind === "edit" ? getAddedDate(target.item) : null;
   const draft = reviseDraft(baseDraft, { ...choices, name }, { history, addedDate, today });
 
   return {
     control,
     errors,
+    typedName,
     baseDraft,
     draft,
     /** The same product's items that are already in stock. */
