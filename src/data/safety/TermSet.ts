@@ -1,7 +1,8 @@
 import type { Language } from "../vocabulary";
 
 /**
- * Comma-separated phrases. Case and accents are ignored; write a hyphen or an apostrophe as a space.
+ * Comma-separated phrases. Case and accents are ignored.
+ * - Write a hyphen or an apostrophe as a space.
  * - `a|b c` stands for "a c" and "b c".
  * - A word also matches its plural in -s or -x, so write the singular.
  */

@@ -15,8 +15,8 @@ export const MARKERS = {
       peut|peuvent également|aussi|éventuellement contenir, susceptible de contenir,
       contient des trace, présence possible|éventuelle|fortuite|accidentelle, éventuelle,
       contact avec, utilise aussi|également, dans un atelier,
-      atelier|usine|équipement|établissement|ligne|site|lieu|installation|environnement qui|où|utilisant|traitant|manipulant,
-      ne convient pas aux`,
+      atelier|usine|établissement|site|lieu|environnement qui|où|utilisant|traitant|manipulant,
+      équipement|ligne|installation qui|où|utilisant|traitant|manipulant, ne convient pas aux`,
     es: `puede|pueden|pued|podría contener|tener|conterer, puedecontener, puede también contener,
       traza, contiene traza, posible presencia, contacto con, no apto para,
       fábrica|planta|línea|instalación|instalaciones|equipo|obrador|establecimiento que|donde,
@@ -95,6 +95,6 @@ export const ADDITIVE_CONJUNCTIONS = "and, et, y, e, und";
 export const TRACE_CLAUSE_WORDS = `cereal, coconut, dioxide, fruit, grain, protein, seed, céréale,
   coco, graine, sec, grano, semilla`;
 
-/** Words that show that a list of ingredients has resumed, even after "May contain" began a sentence. */
+/** Words that show that the ingredients have resumed, even in a "May contain" sentence. */
 export const STAPLE_WORDS = `flour, powder, salt, sugar, water, eau, farine, poudre, sel, sucre,
   agua, azúcar, harina, polvo, sal`;
