@@ -38,7 +38,8 @@ export const STOCK_MIGRATION = `
     ON stock_items (location, due_date, name_key, id) WHERE status = 'active';
   CREATE INDEX stock_items_active_by_due_date
     ON stock_items (due_date, name_key, id) WHERE status = 'active';
-  CREATE INDEX stock_items_active_by_barcode ON stock_items (barcode) WHERE status = 'active';
+  CREATE INDEX stock_items_active_by_barcode ON stock_items (barcode, added_at)
+    WHERE status = 'active';
   CREATE INDEX stock_items_by_barcode ON stock_items (barcode, added_at) WHERE barcode IS NOT NULL;
   CREATE INDEX stock_items_by_name ON stock_items (name_key, added_at);
   CREATE INDEX stock_items_by_added_at ON stock_items (added_at, name_key);
