@@ -20,7 +20,8 @@ export function usePriceFormatters() {
     /** "€3.55 per kg" for the price of a pack whose size is known, else `null`. */
     formatPricePerMeasure(price: UnitPrice, packSize: PackSize | null | undefined): string | null {
       const pricePerMeasure = calculatePricePerMeasure(price, packSize ?? null);
-      return pricePerMeasure && formatUnitPrice(pricePerMeasure);
+      // No-break spaces keep it on one line when a subtitle wraps.
+      return pricePerMeasure && formatUnitPrice(pricePerMeasure).replaceAll(" ", "\u00a0");
     },
 
     /** "3 × €1.99", "500 g × €2.49 per kg", or without a price the quantity alone. */
@@ -29,6 +30,13 @@ export function usePriceFormatters() {
       if (!price) return amount;
       const unitPrice = { priceCents: price.unitPriceCents, priceUnit: getPriceUnit(unit) };
       return `${amount} × ${formatUnitPrice(unitPrice)}`;
+    },
+
+    /** What a price field asks for: "Price each × 3", or "Price per kg × 500 g". */
+    formatPricePrompt({ quantity, unit }: ListEntry): string {
+      const label = t(`prices.field.${getPriceUnit(unit)}`);
+      const isSinglePiece = unit === "pcs" && quantity === "1";
+      return isSinglePiece ? label : `${label} × ${formatQuantity(quantity, unit)}`;
     },
 
     /** The text that a price field starts with: "1,99", or blank. */

@@ -108,6 +108,14 @@ export async function savePriceRecords(transaction: Executor, prices: readonly P
   await insertRows(transaction, "price_records", recordRows, ["id"]);
 }
 
+/** Keeps the index in step with a product that was looked up or corrected after it was priced. */
+export async function renamePricedProduct(executor: Executor, barcode: string, name: string) {
+  await executor.run(
+    "UPDATE priced_products SET name = ?, search_text = ? WHERE product_key = ? AND name <> ?",
+    [name, normalizeText(name), barcode, name],
+  );
+}
+
 export async function deletePriceRecord(executor: Executor, recordId: string): Promise<void> {
   await executor.run("DELETE FROM price_records WHERE id = ?", [recordId]);
 }

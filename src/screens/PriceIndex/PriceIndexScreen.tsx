@@ -21,6 +21,10 @@ export function PriceIndexScreen() {
   const [searchText, setSearchText] = useState("");
   const [isRecording, setIsRecording] = useState(false);
   const { data, isError, refetch, loadNextPage } = usePriceIndexQuery(searchText.trim());
+  // Stays true once the user has searched, so that clearing a search never unmounts its field.
+  const [hasSearched, setHasSearched] = useState(false);
+  if (searchText !== "" && !hasSearched) setHasSearched(true);
+  const hasNoPrices = data?.length === 0 && !hasSearched;
 
   return (
     <Screen
@@ -33,13 +37,15 @@ export function PriceIndexScreen() {
         />
       }
     >
-      <View style={styles.search}>
-        <SearchField
-          label={t("prices.index.search")}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      {hasNoPrices ? null : (
+        <View style={styles.search}>
+          <SearchField
+            label={t("prices.index.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
       {match({ data, isError })
         .with({ isError: true }, () => <ErrorState onRetry={refetch} />)
         .with({ data: [] }, () => <PriceIndexEmpty searchText={searchText.trim()} />)

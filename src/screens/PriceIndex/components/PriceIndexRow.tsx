@@ -1,23 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { Column } from "@components/layout/Flex";
 import { ListRow } from "@components/layout/ListRow";
 import { PricedProductThumbnail } from "@components/prices/PricedProductThumbnail";
 import { Text } from "@components/typography/Text";
 import { useFormatters } from "@hooks/useFormatters";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 import { useToday } from "@hooks/useToday";
 import type { PriceIndexEntry } from "@workflows/shopping/readPrices";
 
 export function PriceIndexRow({ entry }: { entry: PriceIndexEntry }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const navigation = useNavigation();
   const today = useToday();
-  const { formatRelativeDay } = useFormatters();
-  const { formatUnitPrice, formatPricePerMeasure } = usePriceFormatters();
+  const { formatMoney, formatRelativeDay } = useFormatters();
+  const { formatPricePerMeasure } = usePriceFormatters();
   const { barcode, name, summary, currentPrices } = entry;
   const [lowest] = currentPrices;
   if (!lowest) return null;
-  const pricePerMeasure = formatPricePerMeasure(lowest, summary?.packSize);
+  const caption =
+    lowest.priceUnit === "pcs"
+      ? formatPricePerMeasure(lowest, summary?.packSize)
+      : t(`prices.units.${lowest.priceUnit}`);
 
   return (
     <ListRow
@@ -25,13 +32,13 @@ export function PriceIndexRow({ entry }: { entry: PriceIndexEntry }) {
       title={name}
       subtitle={`${lowest.storeName} · ${formatRelativeDay(lowest.date, today)}`}
       value={
-        <Column align="flex-end">
+        <Column align={isCompact ? "flex-start" : "flex-end"}>
           <Text variant="bodyStrong" isTabular>
-            {formatUnitPrice(lowest)}
+            {formatMoney(lowest.priceCents)}
           </Text>
-          {pricePerMeasure ? (
+          {caption ? (
             <Text variant="caption" color="textSecondary">
-              {pricePerMeasure}
+              {caption}
             </Text>
           ) : null}
         </Column>

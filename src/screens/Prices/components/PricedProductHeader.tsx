@@ -1,16 +1,23 @@
 import { Column, Row } from "@components/layout/Flex";
 import { PricedProductThumbnail } from "@components/prices/PricedProductThumbnail";
 import { Text } from "@components/typography/Text";
+import { getPriceUnit } from "@domain/money/money";
 import type { ProductReference } from "@domain/prices/productKey";
 import type { ProductSummary } from "@domain/product/product";
+import type { PackSize } from "@domain/product/productFacts";
 import { useFormatters } from "@hooks/useFormatters";
 
 type PricedProductHeaderProps = { product: ProductReference; summary: ProductSummary | null };
 
 export function PricedProductHeader({ product, summary }: PricedProductHeaderProps) {
   const { formatQuantity } = useFormatters();
-  const packSize = summary?.packSize;
-  const details = [summary?.brand, packSize && formatQuantity(packSize.amount, packSize.unit)]
+
+  function formatPackSize({ amount, unit }: PackSize): string {
+    if (amount < 1000) return formatQuantity(amount, unit);
+    return formatQuantity(amount / 1000, getPriceUnit(unit));
+  }
+
+  const details = [summary?.brand, summary?.packSize && formatPackSize(summary.packSize)]
     .filter(Boolean)
     .join(" · ");
 

@@ -15,7 +15,6 @@ import { optionalPriceFieldSchema } from "@domain/input/fieldSchemas";
 import { getPriceUnit } from "@domain/money/money";
 import type { ListEntry } from "@domain/shopping/listEntry";
 import { useUpdateListItemMutation } from "@hooks/listItems";
-import { useFormatters } from "@hooks/useFormatters";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 
 const itemPriceSchema = z.object({ price: optionalPriceFieldSchema });
@@ -25,8 +24,7 @@ type ItemPriceBarProps = { entry: ListEntry; storeId: string | null; onClose: ()
 /** Takes the shelf price of one item. A blank field returns to the recorded price, if any. */
 export function ItemPriceBar({ entry, storeId, onClose }: ItemPriceBarProps) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const { formatPriceInput } = usePriceFormatters();
+  const { formatPriceInput, formatPricePrompt } = usePriceFormatters();
   const { mutate: updateItem } = useUpdateListItemMutation(entry.id);
   const [isEditingItem, setIsEditingItem] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -47,7 +45,7 @@ export function ItemPriceBar({ entry, storeId, onClose }: ItemPriceBarProps) {
             {entry.name}
           </Text>
           <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {`${formatQuantity(entry.quantity, entry.unit)} · ${fieldLabel}`}
+            {formatPricePrompt(entry)}
           </Text>
         </Column>
         <IconButton

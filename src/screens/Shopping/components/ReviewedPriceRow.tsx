@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, SPACING } from "@constants/theme";
 import { getPriceUnit } from "@domain/money/money";
 import type { ListEntry } from "@domain/shopping/listEntry";
 import type { TripReview, TripReviewFields } from "@domain/shopping/tripReviewSchema";
-import { useFormatters } from "@hooks/useFormatters";
+import { usePriceFormatters } from "@hooks/usePriceFormatters";
 
 const FIELD_WIDTH = 96;
 
@@ -34,7 +34,7 @@ export function ReviewedPriceRow({
 }: ReviewedPriceRowProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { formatQuantity } = useFormatters();
+  const { formatPricePrompt } = usePriceFormatters();
   const { field: text, fieldState } = useController({ control, name: `prices.${index}.text` });
   const isConfirmed = useController({ control, name: `prices.${index}.isConfirmed` }).field;
   const originStoreName = useWatch({ control, name: `prices.${index}.originStoreName` });
@@ -48,7 +48,7 @@ export function ReviewedPriceRow({
             {entry.name}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {`${formatQuantity(entry.quantity, entry.unit)} · ${fieldLabel}`}
+            {formatPricePrompt(entry)}
           </Text>
         </Column>
         <View style={{ width: FIELD_WIDTH * fontScale }}>
