@@ -25,6 +25,6 @@ it("highlights Store B after 2.10 at Store A and 1.95 at Store B", async () => {
   await app.user.press(await screen.findByRole("radio", { name: "New store" }));
   await savePrice(app, "1.95", "Store B");
 
-  expect(await screen.findByRole("button", { name: /^Store B.*Lowest.*€1.95/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Lowest" })).toHaveTextContent(/Store B.*€1.95/);
   expect(screen.getAllByText("Lowest")).toHaveLength(1);
 });

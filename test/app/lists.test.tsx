@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@test/helpers/renderApp";
-import { pressButton, renderList } from "@test/helpers/renderList";
+import { pressButton, renderList, waitForButtonText } from "@test/helpers/renderList";
 import { createTestList, readListEntries } from "@test/helpers/shoppingFixtures";
 import { syncRecalls } from "@workflows/recalls/syncRecalls";
 import { deleteListItem } from "@workflows/shopping/changeListItem";
@@ -76,7 +76,7 @@ describe("quick add", () => {
     await app.user.type(field, "2 kg apples", { skipPress: true, skipBlur: true });
     await pressButton(app, "Add");
 
-    expect(await screen.findByRole("button", { name: /^Apples\s*2 kg/ })).toBeOnTheScreen();
+    await waitForButtonText("Apples", /2 kg/);
     expect(screen.getByRole("heading", { name: "Fruit and veg" })).toBeOnTheScreen();
     expect(app.user.tapCount).toBe(2);
     expect(field).toBeOnTheScreen();
@@ -102,7 +102,7 @@ describe("quick add", () => {
     await app.user.paste(screen.getByLabelText("Add an item"), "500g mushr");
     await pressButton(app, /^Add Mushrooms? · 500 g/);
 
-    expect(await screen.findByRole("button", { name: /^Mushrooms?\s*500 g/ })).toBeOnTheScreen();
+    await waitForButtonText("Mushrooms", /500 g/);
   });
 
   it("names the quantity limits and keeps the text", async () => {
@@ -153,7 +153,7 @@ describe("a list item", () => {
       profile: { allergens: ["gluten"] },
       seed: (session) => seedProducts(session, ["wheatBread"]),
     });
-    expect(await screen.findByRole("button", { name: /^Bread.*gluten/i })).toBeOnTheScreen();
+    await waitForButtonText("Bread", /Contains gluten/);
   });
 
   it("shows a recall of its barcode", async () => {
@@ -163,7 +163,7 @@ describe("a list item", () => {
         return syncRecalls(session);
       },
     });
-    expect(await screen.findByRole("button", { name: /^Cheese.*recalled/i })).toBeOnTheScreen();
+    await waitForButtonText("Cheese", /Recalled/);
   });
 });
 

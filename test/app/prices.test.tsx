@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@test/helpers/renderApp";
-import { pressButton } from "@test/helpers/renderList";
+import { pressButton, waitForButtonText } from "@test/helpers/renderList";
 import { recordTestPrice, type TestPrice } from "@test/helpers/shoppingFixtures";
 
 import { SAMPLE_BARCODES } from "../../dev/providers/sampleProducts";
@@ -41,20 +41,20 @@ describe("the Prices screen", () => {
 
   it("corrects a record", async () => {
     const app = await renderBreadPrices();
-    await pressButton(app, /^2 days ago/);
+    await pressButton(app, "2 days ago");
     await app.user.paste(await screen.findByLabelText("Price each"), " 1,59 € ");
     await pressButton(app, "Save");
-    expect(await screen.findByRole("button", { name: /^2 days ago.*€1.59/ })).toBeOnTheScreen();
+    await waitForButtonText("2 days ago", /€1.59/);
     expect(screen.queryByText("€1.95")).toBeNull();
   });
 
   it("deletes a record, and brings it back with Undo", async () => {
     const app = await renderBreadPrices();
-    await pressButton(app, /^2 days ago/);
+    await pressButton(app, "2 days ago");
     await pressButton(app, "Delete price");
     await screen.findByText("No price yet");
     await pressButton(app, "Undo");
-    expect(await screen.findByRole("button", { name: /^2 days ago.*€1.95/ })).toBeOnTheScreen();
+    await waitForButtonText("2 days ago", /€1.95/);
   });
 
   it("records a price under an earlier date", async () => {
@@ -64,7 +64,7 @@ describe("the Prices screen", () => {
     await pressButton(app, /^Date/);
     act(() => app.services.datePicker.getProps().onSelect("2026-12-24"));
     await pressButton(app, "Save");
-    expect(await screen.findByRole("button", { name: /^24 Dec 2026.*€2.00/ })).toBeOnTheScreen();
+    await waitForButtonText("24 Dec 2026", /€2.00/);
   });
 
   it.each([
@@ -123,9 +123,7 @@ describe("the Stores screen", () => {
     await pressButton(app, /^Market/);
     await app.user.paste(await screen.findByLabelText("Store name"), "Covered market");
     await pressButton(app, "Save");
-    expect(
-      await screen.findByRole("button", { name: /^Covered market\s*1 price/ }),
-    ).toBeOnTheScreen();
+    await waitForButtonText("Covered market", /1 price/);
   });
 
   it("marks a favourite in one tap", async () => {

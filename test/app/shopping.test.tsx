@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { getTickedItemIds } from "@db/repositories/listItemRepository";
 import * as tickHooks from "@hooks/listItemTicks";
 import * as listStateHook from "@hooks/useListState";
-import { pressButton, renderList } from "@test/helpers/renderList";
+import { pressButton, renderList, waitForButtonText } from "@test/helpers/renderList";
 import { createTestStore, recordTestPrice } from "@test/helpers/shoppingFixtures";
 import { syncRecalls } from "@workflows/recalls/syncRecalls";
 
@@ -158,8 +158,6 @@ describe("scanning in shopping mode", () => {
     await pressButton(app, "Scan to tick or add");
     await app.scanBarcode(SAMPLE_BARCODES.goatCheese);
 
-    expect(
-      await screen.findByRole("button", { name: /recalled.*check the lot/i }),
-    ).toBeOnTheScreen();
+    await waitForButtonText("This product is recalled", /check the lot/);
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp, type RenderAppOptions } from "./renderApp";
 import { createTestList, type TestListItem } from "./shoppingFixtures";
@@ -28,4 +28,11 @@ export async function pressButton(
   name: string | RegExp,
 ) {
   await app.user.press(await screen.findByRole("button", { name }));
+}
+
+/** Waits until the row or card that has the text `title` also shows `expectedText`. */
+export function waitForButtonText(title: string, expectedText: RegExp): Promise<void> {
+  return waitFor(() =>
+    expect(screen.getByRole("button", { name: title })).toHaveTextContent(expectedText),
+  );
 }
