@@ -43,7 +43,7 @@ it("runs a trip from list to stock in French, with decimal commas", async () => 
   await page.getByText("chez Marché Bleu").waitFor();
   expect(
     await page
-      .getByText(/^2,49\s€ le kg$/)
+      .getByText(/^2,49\s€\sle\skg$/)
       .last()
       .isVisible(),
   ).toBe(true);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 
 import { renderApp, type RenderAppOptions } from "./renderApp";
 import { createTestList, type TestListItem } from "./shoppingFixtures";
@@ -31,8 +31,6 @@ export async function pressButton(
 }
 
 /** Waits until the row or card that has the text `title` also shows `expectedText`. */
-export function waitForButtonText(title: string, expectedText: RegExp): Promise<void> {
-  return waitFor(() =>
-    expect(screen.getByRole("button", { name: title })).toHaveTextContent(expectedText),
-  );
+export async function waitForButtonText(title: string, expectedText: RegExp): Promise<void> {
+  await waitFor(() => within(screen.getByRole("button", { name: title })).getByText(expectedText));
 }

@@ -7,7 +7,7 @@ import { useFormatters } from "@hooks/useFormatters";
 import { StatTile } from "../feedback/StatTile";
 
 /** Counts the unticked items of every list. It opens their list if they are all on one. */
-export function ToBuyTile() {
+export function ToBuyTile({ isHiddenAtZero = false }: { isHiddenAtZero?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
@@ -16,6 +16,7 @@ export function ToBuyTile() {
 
   const openLists = lists.filter((list) => list.itemCount > list.tickedCount);
   const count = openLists.reduce((sum, list) => sum + list.itemCount - list.tickedCount, 0);
+  if (count === 0 && isHiddenAtZero) return null;
   const onlyList = openLists.length === 1 ? openLists[0] : undefined;
 
   return (

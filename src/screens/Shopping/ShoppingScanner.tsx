@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@components/buttons/Button";
+import { useSnackbarOffset } from "@components/feedback/useSnackbarOffset";
 import { ActionBar } from "@components/layout/ActionBar";
 import { BarcodeViewfinder } from "@components/scanner/BarcodeViewfinder";
 import { RADII, SPACING } from "@constants/theme";
@@ -27,6 +28,8 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [isEditingPrice, setIsEditingPrice] = useState(false);
+  const [barHeight, setBarHeight] = useState(0);
+  useSnackbarOffset(barHeight);
   const scan = useScanListItemMutation(content.list.id);
   const entry = content.entries.find(({ id }) => id === scan.data?.itemId);
   const pricedEntry = isEditingPrice ? entry : undefined;
@@ -64,7 +67,7 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
           />
         </ScrollView>
       )}
-      <ActionBar bottomInset={insets.bottom}>
+      <ActionBar bottomInset={insets.bottom} onHeightChange={setBarHeight}>
         {pricedEntry ? (
           <ItemPriceBar
             entry={pricedEntry}

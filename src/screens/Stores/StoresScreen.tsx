@@ -11,33 +11,50 @@ import { StackHeader } from "@components/layout/StackHeader";
 import type { StoreSummary } from "@domain/prices/store";
 import { useStoreSummariesQuery } from "@hooks/stores";
 
+import { DeleteStoreSheet } from "./components/DeleteStoreSheet";
 import { StoreForm } from "./components/StoreForm";
 import { StoresContent } from "./StoresContent";
 import { StoresEmpty } from "./StoresEmpty";
 
+type StoreSheet = { kind: "form"; store?: StoreSummary } | { kind: "delete"; store: StoreSummary };
+
 export function StoresScreen() {
   const { t } = useTranslation();
   const { data, isError, refetch } = useStoreSummariesQuery();
-  const [sheet, setSheet] = useState<{ store?: StoreSummary } | null>(null);
+  const [sheet, setSheet] = useState<StoreSheet | null>(null);
+  const closeSheet = () => setSheet(null);
 
   return (
     <Screen
       header={<StackHeader title={t("prices.stores.title")} />}
-      footer={<Button icon="plus" label={t("prices.stores.add")} onPress={() => setSheet({})} />}
+      footer={
+        <Button
+          icon="plus"
+          label={t("prices.stores.add")}
+          onPress={() => setSheet({ kind: "form" })}
+        />
+      }
     >
       {match({ data, isError })
         .with({ isError: true }, () => <ErrorState onRetry={refetch} />)
         .with({ data: [] }, () => <StoresEmpty />)
         .with({ data: P.nonNullable }, ({ data: stores }) => (
-          <StoresContent stores={stores} onEdit={(store) => setSheet({ store })} />
+          <StoresContent stores={stores} onEdit={(store) => setSheet({ kind: "form", store })} />
         ))
         .otherwise(() => (
           <ListSkeleton rowCount={3} />
         ))}
-      {sheet ? (
-        <Sheet onClose={() => setSheet(null)}>
-          <StoreForm store={sheet.store} stores={data ?? []} />
+      {sheet?.kind === "form" ? (
+        <Sheet onClose={closeSheet}>
+          <StoreForm
+            store={sheet.store}
+            stores={data ?? []}
+            onDelete={(store) => setSheet({ kind: "delete", store })}
+          />
         </Sheet>
+      ) : null}
+      {sheet?.kind === "delete" ? (
+        <DeleteStoreSheet store={sheet.store} onClose={closeSheet} />
       ) : null}
     </Screen>
   );

@@ -1,11 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useController, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button } from "@components/buttons/Button";
-import { ConfirmSheet } from "@components/feedback/ConfirmSheet";
 import { FormTextField } from "@components/forms/FormTextField";
 import { SwitchRow } from "@components/forms/SwitchRow";
 import { RowGroup } from "@components/layout/RowGroup";
@@ -13,20 +11,19 @@ import { useCloseSheet } from "@components/layout/Sheet";
 import { SheetContent } from "@components/layout/SheetContent";
 import { nameFieldSchema } from "@domain/input/fieldSchemas";
 import { findStoreByName, type StoreSummary } from "@domain/prices/store";
-import { useDeleteStoreMutation, useSaveStoreMutation } from "@hooks/stores";
+import { useSaveStoreMutation } from "@hooks/stores";
 
 type StoreFormProps = {
   /** Without it, the form adds a store. */
   store?: StoreSummary;
   stores: StoreSummary[];
+  onDelete: (store: StoreSummary) => void;
 };
 
-export function StoreForm({ store, stores }: StoreFormProps) {
+export function StoreForm({ store, stores, onDelete }: StoreFormProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const saveStore = useSaveStoreMutation();
-  const deleteStore = useDeleteStoreMutation();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const otherStores = stores.filter(({ id }) => id !== store?.id);
   const storeFormSchema = z.object({
@@ -80,21 +77,7 @@ export function StoreForm({ store, stores }: StoreFormProps) {
           size="small"
           icon="trash-can-outline"
           label={t("prices.stores.delete")}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      ) : null}
-      {store && isConfirmingDelete ? (
-        <ConfirmSheet
-          title={t("prices.stores.deleteTitle", { name: store.name })}
-          message={
-            store.priceCount > 0
-              ? t("prices.stores.deletePrices", { count: store.priceCount })
-              : t("prices.stores.deleteEmpty")
-          }
-          confirmLabel={t("common.actions.delete")}
-          isBusy={deleteStore.isPending}
-          onConfirm={() => deleteStore.mutate(store.id, { onSuccess: closeSheet })}
-          onClose={() => setIsConfirmingDelete(false)}
+          onPress={() => onDelete(store)}
         />
       ) : null}
     </SheetContent>
