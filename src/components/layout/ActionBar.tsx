@@ -7,7 +7,7 @@ import { useTheme } from "@contexts/ThemeContext";
 type ActionBarProps = {
   children: ReactNode;
   bottomInset: number;
-  onHeightChange: (height: number) => void;
+  onHeightChange?: (height: number) => void;
 };
 
 export function ActionBar({ children, bottomInset, onHeightChange }: ActionBarProps) {
@@ -20,7 +20,7 @@ export function ActionBar({ children, bottomInset, onHeightChange }: ActionBarPr
   return (
     <View
       style={[styles.bar, barStyle]}
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
     >
       {children}
     </View>
