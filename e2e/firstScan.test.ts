@@ -41,7 +41,7 @@ it("stocks a product from a sample label when the computer has no camera", async
   await completeFirstRun(page);
 
   await page.getByRole("button", { name: /^Scan/ }).click();
-  await page.getByRole("button", { name: "Scan sample: Greek yogurt" }).click();
+  await page.getByRole("button", { name: "Tap to scan: Greek yogurt" }).click();
   await addShownProductToStock(page);
   await page.reload();
 

@@ -1,31 +1,10 @@
 import type { CameraPreviewProps } from "@services/camera/CameraService";
-import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { SCANNER_SAMPLES } from "../providers/sampleProducts";
 import { createScanEvent } from "../standIns/scanEvent";
 
 const LABEL_WIDTH = 216;
-const MAX_LABEL_HEIGHT = 112;
-const TARGET_PADDING = 12;
-
-/** Follows the frame that the scanner draws over the preview, which starts at the window's top. */
-function useScanTargetBounds(): DOMRect | null {
-  const targetLabel = useTranslation().t("scanner.hint");
-  const [bounds, setBounds] = useState<DOMRect | null>(null);
-
-  useEffect(() => {
-    const targets = document.querySelectorAll(`[aria-label="${targetLabel}"]`);
-    const target = [...targets].at(-1);
-    if (!target?.parentElement) return;
-    const observer = new ResizeObserver(() => setBounds(target.getBoundingClientRect()));
-    observer.observe(target.parentElement);
-    return () => observer.disconnect();
-  }, [targetLabel]);
-
-  return bounds;
-}
 
 /** A decoration derived from the digits; it does not decode. */
 function Bars({ barcode }: { barcode: string }) {
@@ -44,13 +23,11 @@ function Bars({ barcode }: { barcode: string }) {
 /** Stands in for the camera on a computer that has none: a tap on a label scans it. */
 export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) {
   const sideMargin = (useWindowDimensions().width - LABEL_WIDTH) / 2;
-  const { top, height } = useScanTargetBounds() ?? { top: 160, height: 160 };
 
   return (
     <View style={[styles.scene, isTorchOn && styles.litScene]}>
       <ScrollView
         horizontal
-        style={[styles.labelList, { top, height }]}
         contentContainerStyle={[
           styles.labels,
           { paddingHorizontal: sideMargin, gap: sideMargin - 20 },
@@ -60,7 +37,6 @@ export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) 
           <Pressable
             key={barcode}
             role="button"
-            aria-label={`Scan sample: ${label}`}
             onPress={() => onScan(createScanEvent(barcode))}
             style={({ pressed }) => [styles.label, pressed && styles.pressedLabel]}
           >
@@ -78,12 +54,10 @@ export function SampleBarcodePreview({ isTorchOn, onScan }: CameraPreviewProps) 
 const styles = StyleSheet.create({
   scene: { position: "absolute", inset: 0, backgroundColor: "#3B3C31" },
   litScene: { backgroundColor: "#5E5F4C" },
-  labelList: { position: "absolute", left: 0, right: 0 },
-  labels: { alignItems: "center", paddingVertical: TARGET_PADDING },
+  labels: { alignItems: "center" },
   label: {
     width: LABEL_WIDTH,
-    height: "100%",
-    maxHeight: MAX_LABEL_HEIGHT,
+    height: 104,
     padding: 12,
     gap: 6,
     borderRadius: 6,
