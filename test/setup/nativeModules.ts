@@ -16,6 +16,14 @@ jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
 
+// The sheet itself is real; its scrollables need a native view handle, which Jest does not have.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet"),
+  BottomSheetFlatList: require("react-native").FlatList,
+  BottomSheetScrollView: require("react-native").ScrollView,
+}));
+
 // Jest has no layout pass. These sizes make FlashList render its first 30 or so rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const viewport = { x: 0, y: 0, width: 390, height: 1800 };
