@@ -24,6 +24,7 @@ export const CHILLED_BAKERY = defineStorage("bakery", "fridge", "use_by");
 export const FROZEN = defineStorage("frozen", "freezer", "best_before");
 export const GROCERY = defineStorage("grocery", "pantry", "best_before");
 export const CHILLED_GROCERY = defineStorage("grocery", "fridge", "use_by");
+export const CHILLED_PRESERVE = defineStorage("grocery", "fridge", "best_before");
 export const DRINKS = defineStorage("drinks", "pantry", "best_before");
 export const CHILLED_DRINKS = defineStorage("drinks", "fridge", "use_by");
 export const HYGIENE = defineStorage("hygiene", "pantry", "best_before");

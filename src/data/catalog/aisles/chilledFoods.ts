@@ -1,5 +1,5 @@
 import type { Aisle } from "../foodDefinition";
-import { CHILLED_GROCERY } from "../storage";
+import { CHILLED_GROCERY, CHILLED_PRESERVE } from "../storage";
 
 export const CHILLED_FOODS = {
   tofu: {
@@ -186,7 +186,7 @@ export const CHILLED_FOODS = {
     genericId: "yeast",
   },
   kimchi: {
-    ...CHILLED_GROCERY,
+    ...CHILLED_PRESERVE,
     en: "Kimchi",
     fr: "Kimchi",
     es: "Kimchi",

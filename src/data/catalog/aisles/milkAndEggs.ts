@@ -78,7 +78,7 @@ export const MILK_AND_EGGS = {
     genericId: "cream",
   },
   whipped_cream: {
-    ...FRESH_DAIRY,
+    ...DAIRY,
     en: "Whipped cream, squirty cream",
     fr: "Chantilly, crème chantilly, crème fouettée",
     es: "Nata montada",

@@ -209,7 +209,7 @@ export const SOFT_DRINKS = {
     fr: "Kombucha",
     es: "Kombucha",
     tags: "kombuchas",
-    days: [60, 4, null],
+    days: [21, 4, null],
     illustration: "cup-with-straw",
     isCompound: true,
   },
