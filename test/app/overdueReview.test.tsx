@@ -97,7 +97,7 @@ describe("the overdue review", () => {
 
   it("says when nothing is overdue", async () => {
     const app = await renderApp();
-    await app.navigate("OverdueReview");
+    app.navigate("OverdueReview");
     expect(
       await screen.findByRole("heading", { name: "Nothing is past its date" }),
     ).toBeOnTheScreen();

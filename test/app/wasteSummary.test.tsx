@@ -36,7 +36,7 @@ describe("the waste summary", () => {
 
   it("leads to the stock while there is nothing to count", async () => {
     const app = await renderApp();
-    await app.navigate("WasteSummary");
+    app.navigate("WasteSummary");
     await app.user.press(await screen.findByRole("button", { name: "Go to your stock" }));
     expect(app.getRouteName()).toBe("Stock");
   });
@@ -44,7 +44,7 @@ describe("the waste summary", () => {
   it("loads again after a failed read", async () => {
     const app = await renderApp({ seed: seedOutcomes });
     app.services.sqlite.failStatements({ pattern: /HAVING discardedCount/ });
-    await app.navigate("WasteSummary");
+    app.navigate("WasteSummary");
     const retryButton = await screen.findByRole("button", { name: "Try again" });
     app.services.sqlite.clearFaults();
     await app.user.press(retryButton);

@@ -16,6 +16,9 @@ const NON_FOOD_STORAGES: Record<Exclude<ProductType, "food">, Storage> = {
   product: HOUSEHOLD,
 };
 
+/** Common in the range names on French packs, where it would read as "thé". */
+const ENGLISH_ARTICLE = "The";
+
 const PROCESSED_NOVA_GROUP = 3;
 const ULTRA_PROCESSED_NOVA_GROUP = 4;
 const MAX_PLAIN_INGREDIENT_COUNT = 3;
@@ -32,7 +35,9 @@ function removeBrands(name: string, brands: string[]): string {
   const brandWords = new Set(brands.flatMap(splitWords));
   const isBrandWord = (parts: string[]) =>
     parts.length > 0 && parts.every((part) => brandWords.has(part));
-  const words = name.split(/\s+/).filter((word) => !isBrandWord(splitWords(word)));
+  const words = name
+    .split(/\s+/)
+    .filter((word) => word !== ENGLISH_ARTICLE && !isBrandWord(splitWords(word)));
   return words.length > 0 ? words.join(" ") : name;
 }
 
@@ -66,7 +71,9 @@ function selectFood(tags: TagReading, name: ParsedName): Food | null {
   const headFood = name.head?.food ?? null;
   if (isKindOf(headFood, tags.food)) return headFood;
   const isContradicted = name.head !== null && !isKindOf(tags.food, headFood);
-  return isContradicted && !tags.food.isCompound ? null : tags.food;
+  // A compound food is often named after its flavour, but seldom after nothing else.
+  const isNameConclusive = !name.hasUnknownWord && !name.forms.includes("flavoured");
+  return isContradicted && (isNameConclusive || !tags.food.isCompound) ? null : tags.food;
 }
 
 /** Whether the label agrees that the product is `food` alone, and not a mixture or a dish of it. */

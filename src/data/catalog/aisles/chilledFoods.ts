@@ -91,7 +91,6 @@ export const CHILLED_FOODS = {
     en: "Fresh pasta",
     fr: "Pâtes fraîches",
     es: "Pasta fresca",
-    tags: "fresh-pasta",
     days: [5, 2, 60],
     illustration: "spaghetti",
     contains: ["gluten", "eggs"],
@@ -100,7 +99,7 @@ export const CHILLED_FOODS = {
   },
   filled_pasta: {
     ...CHILLED_GROCERY,
-    en: "Ravioli, tortellini, tortelloni, filled pasta",
+    en: "Ravioli, raviolini, cappelletti, tortellini, tortelloni, filled pasta",
     fr: "Raviolis, tortellinis, ravioles, pâtes farcies",
     es: "Raviolis, tortellini, pasta rellena",
     tags: "stuffed-pastas",

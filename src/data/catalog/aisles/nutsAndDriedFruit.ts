@@ -5,8 +5,8 @@ export const NUTS_AND_DRIED_FRUIT = {
   mixed_nuts: {
     ...GROCERY,
     en: "Mixed nuts, nuts, trail mix",
-    fr: "Mélange de fruits secs, fruits à coque",
-    es: "Frutos secos, cóctel de frutos secos",
+    fr: "Mélange de fruits secs, mélange de noix, fruits à coque",
+    es: "Frutos secos, mezcla de nueces, cóctel de frutos secos",
     tags: "mixed-nuts nuts-with-dried-fruits",
     days: [180, 45, 365],
     illustration: "peanuts",
