@@ -4,7 +4,8 @@ const SWIPE_DISTANCE = 200;
 
 async function openStock() {
   const app = await openApp();
-  await app.seed();
+  await app.seed("seedProducts");
+  await app.seed("seedStock");
   await app.openTab("Stock");
   await app.waitForIdle();
   const row = app.page.getByRole("button", { name: /^Baby spinach 150 g/ });

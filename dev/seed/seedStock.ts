@@ -3,11 +3,10 @@ import { getProductSummaries } from "@db/repositories/productRepository";
 import { addCalendarDays, toCalendarDate, toLocalInstant } from "@domain/date/calendarDate";
 import { toStockSubject } from "@domain/product/product";
 import { reviseDraft } from "@domain/stock/revision";
-import type { StockItem } from "@domain/stock/stockItem";
-import { createTypedSubject } from "@domain/stock/suggestion";
+import { createStockDraft, createTypedSubject } from "@domain/stock/suggestion";
 import type { Session } from "@workflows/session";
 import { addStockItems } from "@workflows/stock/addStockItems";
-import { consumeStockItem, discardStockItem } from "@workflows/stock/changeStockItem";
+import { consumeStockItems, discardStockItem } from "@workflows/stock/changeStockItem";
 import { suggestStockDraft } from "@workflows/stock/suggestStockDraft";
 
 import { SAMPLE_BARCODES, type SampleProductId } from "../providers/sampleProducts";
@@ -80,7 +79,7 @@ async function getSubject({ database }: Session, sample: SampleItem) {
   return toStockSubject(product);
 }
 
-async function addSampleItem(session: Session, sample: SampleItem): Promise<StockItem[]> {
+async function addSampleItem(session: Session, sample: SampleItem): Promise<void> {
   const { amount = ["1", "pcs"], location, daysLeft, isOpened, ageDays = 0 } = sample;
   const today = toCalendarDate(session.services.clock.getNow());
   const addedDate = addCalendarDays(today, -ageDays);
@@ -94,19 +93,31 @@ async function addSampleItem(session: Session, sample: SampleItem): Promise<Stoc
   );
   const [quantity, unit] = amount;
   const { database, services } = backdateSession(session, ageDays);
-  return addStockItems(database, services, [{ ...draft, quantity, unit }]);
+  await addStockItems(database, services, [{ ...draft, quantity, unit }]);
+}
+
+async function addPastWeek(session: Session, week: number): Promise<void> {
+  const ageDays = week * 7;
+  const { database, services } = backdateSession(session, ageDays);
+  const addedDate = toCalendarDate(services.clock.getNow());
+  const drafts = WEEKLY_ITEMS.map(({ name }) =>
+    createStockDraft(createTypedSubject(name, "en"), [], addedDate),
+  );
+  const items = await addStockItems(database, services, drafts);
+
+  const laterSession = backdateSession(session, ageDays - DAYS_UNTIL_ENDED);
+  for (const [index, { id }] of items.entries()) {
+    const discardPeriod = WEEKLY_ITEMS[index]?.discardPeriod;
+    if (discardPeriod && week % discardPeriod === 1) await discardStockItem(laterSession, id);
+  }
+  await consumeStockItems(
+    laterSession,
+    items.map(({ id }) => id),
+  );
 }
 
 /** A lived-in kitchen, and a few months of used and wasted food. */
 export async function seedStock(session: Session): Promise<void> {
-  for (let week = HISTORY_WEEK_COUNT; week > 0; week -= 1) {
-    for (const { name, discardPeriod } of WEEKLY_ITEMS) {
-      const ageDays = week * 7;
-      const [item] = await addSampleItem(session, { name, ageDays });
-      const endItem =
-        discardPeriod && week % discardPeriod === 1 ? discardStockItem : consumeStockItem;
-      if (item) await endItem(backdateSession(session, ageDays - DAYS_UNTIL_ENDED), item.id);
-    }
-  }
+  for (let week = HISTORY_WEEK_COUNT; week > 0; week -= 1) await addPastWeek(session, week);
   for (const sample of ACTIVE_ITEMS) await addSampleItem(session, sample);
 }

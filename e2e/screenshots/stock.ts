@@ -15,7 +15,8 @@ function getRow({ page }: PreviewApp, name: "Carrots" | "Mushrooms" | "Raspberri
 }
 
 async function openSeededStock(app: PreviewApp) {
-  await app.seed();
+  await app.seed("seedProducts");
+  await app.seed("seedStock");
   await app.openTab("Stock");
 }
 
@@ -28,6 +29,7 @@ export const scenarios: Scenarios = {
     await capture("pantry");
     await selectOption(app, app.t("common.locations.freezer"));
     await app.waitForIdle();
+    await getRow(app, "Raspberries").scrollIntoViewIfNeeded();
     await app.swipe(getRow(app, "Raspberries"), 180);
     await app.page.getByRole("button", { name: app.t("common.actions.undo") }).waitFor();
     await capture("freezer, after a swipe");
