@@ -1,6 +1,11 @@
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { FeedRecall, RecallLot } from "@domain/recalls/recall";
-import { buildKeyedSubject, type ProductAliases } from "@domain/recalls/recallCriteria";
+import {
+  buildBarcodeSubject,
+  buildKeyedSubject,
+  type KeyedSubject,
+  type ProductAliases,
+} from "@domain/recalls/recallCriteria";
 import {
   compareByUrgency,
   isEarlierRecall,
@@ -51,15 +56,11 @@ async function getProductAliases(
   return new Map(entries);
 }
 
-/** Finds the recalls that concern each of `subjects`, in at most three indexed queries. */
-export async function findSubjectRecalls<Subject extends RecallSubject>(
+async function lookUpSubjects<Subject extends RecallSubject>(
   executor: Executor,
-  subjects: readonly Subject[],
+  keyedSubjects: readonly KeyedSubject<Subject>[],
 ): Promise<SubjectRecall<Subject>[]> {
-  const aliases = await getProductAliases(executor, subjects);
-  const keyedSubjects = subjects.map((subject) =>
-    buildKeyedSubject(subject, aliases.get(subject.barcode)),
-  );
+  if (keyedSubjects.length === 0) return [];
   const candidates = await selectRows(
     executor,
     recallCandidateRowSchema,
@@ -86,6 +87,26 @@ export async function findSubjectRecalls<Subject extends RecallSubject>(
     const lots = selectConcernedLots(row.lots, subject.barcode);
     return { subject, recall: row.recall, kind, lots };
   });
+}
+
+/** Finds the recalls that concern each of `subjects`, in at most three indexed queries. */
+export async function findSubjectRecalls<Subject extends RecallSubject>(
+  executor: Executor,
+  subjects: readonly Subject[],
+): Promise<SubjectRecall<Subject>[]> {
+  const aliases = await getProductAliases(executor, subjects);
+  return lookUpSubjects(
+    executor,
+    subjects.map((subject) => buildKeyedSubject(subject, aliases.get(subject.barcode))),
+  );
+}
+
+/** As `findSubjectRecalls`, without the possible matches. */
+export function findBarcodeRecalls<Subject extends RecallSubject>(
+  executor: Executor,
+  subjects: readonly Subject[],
+): Promise<SubjectRecall<Subject>[]> {
+  return lookUpSubjects(executor, subjects.map(buildBarcodeSubject));
 }
 
 /**

@@ -81,7 +81,15 @@ function buildSubjectCriteria(
   };
 }
 
-/** The two prefixes keep a scanned product from reading the recalls that list other barcodes. */
+function buildBarcodeKey(barcode: string): string {
+  return `code:${barcode}`;
+}
+
+function buildPrefixKey(barcodePrefix: string): string {
+  return `prefix:${barcodePrefix}`;
+}
+
+/** The two namespaces keep a scanned product from reading the recalls that list other barcodes. */
 function buildTextKey(recallLacksBarcode: boolean, brandTerm: string, productTerm: string): string {
   return `${recallLacksBarcode ? "text" : "both"}:${brandTerm} ${productTerm}`;
 }
@@ -96,14 +104,15 @@ function listRecallKeys(recall: RecallCriteria): string[] {
       productTerms.map((term) => buildTextKey(recall.lacksBarcode, brandTerm, term)),
     );
   return [
-    ...recall.barcodes.map((barcode) => `code:${barcode}`),
-    ...recall.barcodePrefixes.map((prefix) => `prefix:${prefix}`),
+    ...recall.barcodes.map(buildBarcodeKey),
+    ...recall.barcodePrefixes.map(buildPrefixKey),
     ...textKeys,
   ];
 }
 
 function listSubjectKeys({ barcode, lacksBarcode, brands, names }: SubjectCriteria): string[] {
-  const keys = barcode === null ? [] : [`code:${barcode}`, `prefix:${getBarcodePrefix(barcode)}`];
+  const keys =
+    barcode === null ? [] : [buildBarcodeKey(barcode), buildPrefixKey(getBarcodePrefix(barcode))];
   const nameTerms = removeDuplicates(names.flat());
   const productTerms = nameTerms.filter(isProductTerm);
   for (const brandTerm of brands.length > 0 ? removeDuplicates(brands.flat()) : nameTerms) {
@@ -131,4 +140,13 @@ export function buildKeyedSubject<Subject extends RecallSubject>(
 ): KeyedSubject<Subject> {
   const criteria = buildSubjectCriteria(subject, aliases);
   return { subject, criteria, keys: listSubjectKeys(criteria) };
+}
+
+/** Finds only the recalls that list the barcode of `subject`. */
+export function buildBarcodeSubject<Subject extends RecallSubject>(
+  subject: Subject,
+): KeyedSubject<Subject> {
+  const { barcode } = subject;
+  const criteria = { barcode, lacksBarcode: false, brands: [], names: [] };
+  return { subject, criteria, keys: barcode === null ? [] : [buildBarcodeKey(barcode)] };
 }

@@ -106,9 +106,11 @@ export function isEarlierRecall(lots: readonly RecallLot[], pack: Pack): boolean
 
 /** Identifies what a match covers, so that a correction that widens it can be detected. */
 export function listCoverageKeys({ kind, lots }: Pick<StockMatch, "kind" | "lots">): string[] {
-  const lotKeys = lots.map((lot) =>
-    [splitWords(lot.lotText ?? "").join(""), lot.startDate, lot.endDate].join("/"),
-  );
+  // A dated lot has a key without its dates too, so that dropping a date adds nothing.
+  const lotKeys = lots.flatMap(({ lotText, startDate, endDate }) => {
+    const lotKey = splitWords(lotText ?? "").join("");
+    return startDate === null ? [lotKey] : [lotKey, [lotKey, startDate, endDate].join("/")];
+  });
   return kind === "barcode" ? ["barcode", ...lotKeys] : lotKeys;
 }
 

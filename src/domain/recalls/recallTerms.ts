@@ -1,4 +1,7 @@
-import { foldText, splitWords } from "../text/normalize";
+import { foldText } from "../text/normalize";
+
+/** Notices use the Latin alphabet only, and this is much faster than a Unicode letter class. */
+const FOLDED_WORD = /[a-z0-9]+/g;
 
 const STOP_WORDS = new Set(
   `a au aux avec d dans de des du en et l la le les ou par pour sous sur un une
@@ -35,14 +38,17 @@ export function isPlaceholderBrand(brand: string): boolean {
 
 /** Makes the singular and the plural equal. */
 function stemWord(word: string): string {
-  return word.length > 3 && /[sx]$/.test(word) ? word.slice(0, -1) : word;
+  return word.length > 3 && (word.endsWith("s") || word.endsWith("x")) ? word.slice(0, -1) : word;
+}
+
+function listFoldedTerms(foldedText: string): string[] {
+  const words = foldedText.match(FOLDED_WORD) ?? [];
+  return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);
 }
 
 /** Folded, stemmed words without stop words, in their order. */
 export function listTerms(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !STOP_WORDS.has(word))
-    .map(stemWord);
+  return listFoldedTerms(foldText(text));
 }
 
 export function isProductTerm(term: string): boolean {
@@ -56,7 +62,7 @@ export function listBrands(brandText: string): string[][] {
   return foldedText
     .split(BRAND_SEPARATORS)
     .filter((brand) => !PLACEHOLDER_BRAND.test(brand.trim()))
-    .map((brand) => listTerms(brand).filter((term) => !COMPANY_WORDS.has(term)))
+    .map((brand) => listFoldedTerms(brand).filter((term) => !COMPANY_WORDS.has(term)))
     .filter((terms) => terms.length > 0);
 }
 

@@ -8,7 +8,7 @@ import {
   listItemsToCheck,
   listQueuedItemIds,
 } from "@db/repositories/recallCheckRepository";
-import { findSubjectRecalls } from "@db/repositories/recallLookupRepository";
+import { findBarcodeRecalls, findSubjectRecalls } from "@db/repositories/recallLookupRepository";
 import {
   getStockMatches,
   replaceMatches,
@@ -18,32 +18,30 @@ import { getRecallSyncState } from "@db/repositories/recallSyncStateRepository";
 import type { CheckedItem } from "@db/schemas/recallMatchRows";
 import { getFoodName, isFoodId } from "@domain/catalog/food";
 import { toCalendarDate, type CalendarDate } from "@domain/date/calendarDate";
-import {
-  isEarlierRecall,
-  type RecallSubject,
-  type StockCoverage,
-  type StockMatch,
-} from "@domain/recalls/recallMatch";
+import { isEarlierRecall, type StockCoverage, type StockMatch } from "@domain/recalls/recallMatch";
 import type { RecallSyncState } from "@domain/recalls/recallSync";
 
 import type { Session } from "../session";
 
 const BATCH_SIZE = 100;
 
-function toSubject(item: CheckedItem, language: Language): RecallSubject & { item: CheckedItem } {
-  const { barcode, name, brand, foodId } = item;
-  if (item.status === "consumed") return { item, barcode, name: null, brand: null };
+/** A scanned product gets its French name from its cached record instead. */
+function findFrenchName({ barcode, foodId }: CheckedItem, language: Language): string | null {
   const needsTranslation = language !== "fr" && barcode === null;
-  const frenchName =
-    needsTranslation && foodId !== null && isFoodId(foodId) ? getFoodName(foodId, "fr") : null;
-  return { item, barcode, name, brand, frenchName };
+  return needsTranslation && foodId !== null && isFoodId(foodId) ? getFoodName(foodId, "fr") : null;
 }
 
 async function findMatches(executor: Executor, items: CheckedItem[]): Promise<MatchRecord[]> {
   const { language } = await getProfile(executor);
-  const subjects = items.map((item) => toSubject(item, language));
-  const results = await findSubjectRecalls(executor, subjects);
-  return results.map(({ subject: { item }, recall, kind, lots }) => ({
+  const activeItems = items
+    .filter(({ status }) => status === "active")
+    .map((item) => ({ ...item, frenchName: findFrenchName(item, language) }));
+  const consumedItems = items.filter(({ status }) => status === "consumed");
+  const results = [
+    ...(await findSubjectRecalls(executor, activeItems)),
+    ...(await findBarcodeRecalls(executor, consumedItems)),
+  ];
+  return results.map(({ subject: item, recall, kind, lots }) => ({
     itemId: item.id,
     recallId: recall.id,
     kind,

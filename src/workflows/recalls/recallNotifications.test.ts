@@ -78,6 +78,7 @@ describe("match notifications", () => {
 
   it.each([
     ["adds no lot", [], 1],
+    ["lists the same lot without its date", [buildLotBlock(RECALLED_BARCODE, "a1")], 1],
     ["adds a lot of another barcode", [buildLotBlock(OTHER_BARCODE, "b2")], 1],
     ["adds a lot of the item's barcode", [buildLotBlock(RECALLED_BARCODE, "a2")], 2],
   ])("counts the notifications when a correction %s", async (_change, extraLots, expectedCount) => {
