@@ -4,7 +4,7 @@ import type { Scenarios } from "../harness/Scenario";
 const TROUT_ID = "2027-01-0001";
 const PANCAKES_ID = "2027-01-0003";
 const CAR_ID = "2027-01-0005";
-/** The first backfill request that starts in this month is the tenth request of a first sync. */
+/** Holding the requests for this month stops the backfill at about 40%. */
 const BACKFILL_MONTH = "2026-03-";
 
 async function scrollDown(app: PreviewApp, distance = 620) {

@@ -15,7 +15,8 @@ const RETENTION_MONTH_COUNT = 24;
 /** Records are backdated by up to several weeks, so each sync reads these days again. */
 const RECENT_DAY_COUNT = 45;
 const OVERLAP_DAY_COUNT = 30;
-const WINDOW_DAY_COUNT = 30;
+/** Keeps a reply small enough to parse in one short step, even at ten times the usual volume. */
+const WINDOW_DAY_COUNT = 15;
 
 export type RecallSyncState = {
   lastSyncedAt: Date | null;
@@ -44,15 +45,23 @@ function splitIntoWindows(startDate: CalendarDate, endDate: CalendarDate): SyncW
   return [window, ...splitIntoWindows(startDate, boundaryDate)];
 }
 
-/** Covers `min(today − 45 days, lastSyncedAt − 30 days)` onwards, newest first. */
-export function listRecentWindows(lastSyncedAt: Date | null, today: CalendarDate): SyncWindow[] {
+/** `min(today − 45 days, lastSyncedAt − 30 days)`, within the retention period. */
+function getOverlapStartDate(lastSyncedAt: Date | null, today: CalendarDate): CalendarDate {
   const recentDate = getRecentStartDate(today);
-  const latestWindow = { startDate: recentDate, endDate: null };
-  if (lastSyncedAt === null) return [latestWindow];
+  if (lastSyncedAt === null) return recentDate;
   const overlapDate = addCalendarDays(toCalendarDate(lastSyncedAt), -OVERLAP_DAY_COUNT);
+  if (overlapDate > recentDate) return recentDate;
   const retentionDate = getRetentionStartDate(today);
-  const startDate = overlapDate > retentionDate ? overlapDate : retentionDate;
-  return [latestWindow, ...splitIntoWindows(startDate, recentDate)];
+  return overlapDate > retentionDate ? overlapDate : retentionDate;
+}
+
+/** The windows of every sync, newest first. The first has no end, since dates can be ahead. */
+export function listRecentWindows(lastSyncedAt: Date | null, today: CalendarDate): SyncWindow[] {
+  const boundaryDate = addCalendarDays(today, -WINDOW_DAY_COUNT);
+  return [
+    { startDate: boundaryDate, endDate: null },
+    ...splitIntoWindows(getOverlapStartDate(lastSyncedAt, today), boundaryDate),
+  ];
 }
 
 export function listBackfillWindows(backfillDate: CalendarDate, today: CalendarDate): SyncWindow[] {

@@ -16,7 +16,7 @@ import { isRecallSyncRunning } from "./syncRecalls";
 import { watchRecalls } from "./watchRecalls";
 
 let session: TestSession;
-let initialRequestCount: number;
+let initialSyncCount: number;
 const onError = jest.fn();
 
 /** Each task yields to the event loop at most twice before a sync, and then for each batch. */
@@ -26,21 +26,27 @@ async function waitForTasks() {
   while (isRecallSyncRunning(session)) await setImmediate();
 }
 
+/** Each sync has one request without an upper bound. */
+function countSyncs() {
+  const requests = listRecallRequests(session);
+  return requests.filter((url) => !url.searchParams.get("where")?.includes("<")).length;
+}
+
 async function countSyncsAfterLaunch() {
   await waitForTasks();
-  return listRecallRequests(session).length - initialRequestCount - 1;
+  return countSyncs() - initialSyncCount - 1;
 }
 
 beforeEach(async () => {
   session = await createTestSession({ notificationPermission: "granted" });
   await syncFeed(session, [buildBarcodeRecord("r1")]);
-  initialRequestCount = listRecallRequests(session).length;
+  initialSyncCount = countSyncs();
   registerCleanup(watchRecalls(session, onError));
   await waitForTasks();
 });
 
 it("syncs on launch", () => {
-  expect(listRecallRequests(session)).toHaveLength(initialRequestCount + 1);
+  expect(countSyncs()).toBe(initialSyncCount + 1);
 });
 
 it("syncs after 6 hours while open", async () => {
