@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { RADII, SPACING, TONES, type Tone } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
@@ -7,11 +7,14 @@ import { useFormatters } from "@hooks/useFormatters";
 import { Column } from "../layout/Flex";
 import { Text } from "../typography/Text";
 
+const MIN_WIDTH = 104;
+
 type OutcomeCountProps = { count: number; label: string; tone: Tone };
 
 /** A tinted figure, such as "12 Used". Several share a wrapping `Row` equally. */
 export function OutcomeCount({ count, label, tone }: OutcomeCountProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatNumber } = useFormatters();
   const { foreground, background } = TONES[tone];
   return (
@@ -20,7 +23,10 @@ export function OutcomeCount({ count, label, tone }: OutcomeCountProps) {
       role="group"
       aria-label={`${label}, ${formatNumber(count)}`}
       align="center"
-      style={[styles.tile, { backgroundColor: colors[background] }]}
+      style={[
+        styles.tile,
+        { flexBasis: MIN_WIDTH * fontScale, backgroundColor: colors[background] },
+      ]}
     >
       <Text variant="heading" color={foreground} isTabular>
         {formatNumber(count)}
@@ -33,5 +39,5 @@ export function OutcomeCount({ count, label, tone }: OutcomeCountProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: "30%", padding: SPACING.md, borderRadius: RADII.thumbnail },
+  tile: { flexGrow: 1, padding: SPACING.md, borderRadius: RADII.thumbnail },
 });

@@ -78,11 +78,13 @@ function selectFood(tags: TagReading, name: ParsedName): Food | null {
 
 /** Whether the label agrees that the product is `food` alone, and not a mixture or a dish of it. */
 function isPlainFood(food: Food, facts: ProductFacts, name: ParsedName): boolean {
-  const isNamed = isKindOf(food, name.head?.food ?? null);
-  if (isNamed && !name.hasUnknownWord && food.category !== "produce") return true;
+  // The name of a fruit proves nothing, since juices and sweets bear it too.
+  const isNamed = food.category !== "produce" && isKindOf(food, name.head?.food ?? null);
+  if (isNamed && !name.hasUnknownWord) return true;
   if (facts.novaGroup === ULTRA_PROCESSED_NOVA_GROUP) return false;
-  if (isNamed && !name.isHeadUncertain && food.category !== "produce") return true;
-  return (facts.ingredientsText ?? "").split(",").length <= MAX_PLAIN_INGREDIENT_COUNT;
+  if (isNamed && !name.isHeadUncertain) return true;
+  if (facts.ingredientsText === null) return facts.categoryTags.length > 0;
+  return facts.ingredientsText.split(",").length <= MAX_PLAIN_INGREDIENT_COUNT;
 }
 
 function identifyNonFood(storage: Storage, tags: TagReading, name: ParsedName): Candidate {

@@ -10,7 +10,7 @@ export type ParsedName = {
   head: Noun | null;
   /** Includes "flavoured" when the name holds a second, unrelated noun. */
   forms: FoodForm[];
-  /** An unknown word stands where the head noun would, so `head` may be only a flavour. */
+  /** No known noun stands where the head noun would, so `head` may be only a flavour. */
   isHeadUncertain: boolean;
   hasUnknownWord: boolean;
 };
@@ -79,11 +79,12 @@ export function parseName(name: string, preferredLanguage: Language): ParsedName
   );
   if (hasFlavour || hasUnknownComplement(tokens)) forms.push("flavoured");
 
-  const unknownIndex = tokens.findIndex((token) => token.kind === "unknown");
+  const tokensBeforeNoun = tokens.slice(0, Math.max(0, tokens.findIndex(isNoun)));
   return {
     head,
     forms,
-    isHeadUncertain: unknownIndex >= 0 && unknownIndex < tokens.findIndex(isNoun),
-    hasUnknownWord: unknownIndex >= 0,
+    isHeadUncertain:
+      tokens[0]?.kind === "link" || tokensBeforeNoun.some(({ kind }) => kind === "unknown"),
+    hasUnknownWord: tokens.some(({ kind }) => kind === "unknown"),
   };
 }

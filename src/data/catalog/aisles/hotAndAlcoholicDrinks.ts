@@ -52,6 +52,7 @@ export const HOT_AND_ALCOHOLIC_DRINKS = {
     days: [730, 365, null],
     illustration: "teapot",
     isCompound: true,
+    genericId: "tea",
   },
   hot_chocolate: {
     ...DRINKS,
