@@ -14,10 +14,14 @@ const formSchema = z.object({
   code: z.string().refine((code) => parseTypedBarcode(code).status === "valid"),
 });
 
-type BarcodeEntryFormProps = { autoFocus?: boolean; onBarcode: (barcode: string) => void };
+type BarcodeEntryFormProps = {
+  autoFocus?: boolean;
+  isLabelHidden?: boolean;
+  onBarcode: (barcode: string) => void;
+};
 
 /** A wrong check digit is a warning only: the provider holds products under such codes. */
-export function BarcodeEntryForm({ autoFocus, onBarcode }: BarcodeEntryFormProps) {
+export function BarcodeEntryForm({ autoFocus, isLabelHidden, onBarcode }: BarcodeEntryFormProps) {
   const { t } = useTranslation();
   const { control, clearErrors, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -48,6 +52,7 @@ export function BarcodeEntryForm({ autoFocus, onBarcode }: BarcodeEntryFormProps
         leading={<Icon name="barcode" color="textSecondary" />}
         value={value}
         error={errorCode ? t(`scanner.entry.errors.${errorCode}`) : undefined}
+        isLabelHidden={isLabelHidden}
         autoFocus={autoFocus}
         autoCorrect={false}
         keyboardType="number-pad"

@@ -9,7 +9,7 @@ import { IconButton } from "@components/buttons/IconButton";
 import { Column, Row } from "@components/layout/Flex";
 import { Sheet } from "@components/layout/Sheet";
 import { SheetContent } from "@components/layout/SheetContent";
-import { MIN_TARGET_SIZE, SPACING } from "@constants/theme";
+import { MIN_TARGET_SIZE, RADII, SPACING } from "@constants/theme";
 import { useServices } from "@contexts/ServicesContext";
 import { ThemeContext, useTheme } from "@contexts/ThemeContext";
 
@@ -53,6 +53,8 @@ export function BarcodeViewfinder({
   const hasCamera = status === "granted" || status === "checking";
   const theme = hasCamera ? CAMERA_THEME : appTheme;
   const contentStyle = { paddingTop: insets.top, paddingBottom: coveredHeight || insets.bottom };
+  // The camera focuses on the centre of its preview, so the preview ends behind the panel's corners.
+  const previewBottom = Math.max(0, coveredHeight - RADII.sheet);
 
   function acceptTypedBarcode(barcode: string) {
     setIsTyping(false);
@@ -63,7 +65,7 @@ export function BarcodeViewfinder({
     <Column isFlexible style={{ backgroundColor: theme.colors.background }}>
       {hasCamera && isFocused ? <StatusBar style="light" /> : null}
       {status === "granted" && isFocused ? (
-        <View style={StyleSheet.absoluteFill}>
+        <View style={[StyleSheet.absoluteFill, { bottom: previewBottom }]}>
           <Preview isTorchOn={isTorchOn} onScan={handleScan} onError={reportFailure} />
         </View>
       ) : null}

@@ -53,7 +53,7 @@ export function CameraUnavailable({ reason, isShort, onRetry, onBarcode }: Camer
           {action}
         </EmptyState>
       )}
-      <BarcodeEntryForm onBarcode={onBarcode} />
+      <BarcodeEntryForm isLabelHidden={isShort} onBarcode={onBarcode} />
     </KeyboardAwareScrollView>
   );
 }

@@ -1,18 +1,18 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Skeleton, SkeletonBlock } from "@components/feedback/Skeleton";
 import { Column, Row } from "@components/layout/Flex";
 import { Screen } from "@components/layout/Screen";
 import { StackHeader } from "@components/layout/StackHeader";
-import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import { RADII, SPACING } from "@constants/theme";
 
-/** A recall is known from the barcode alone, so it does not wait for the lookup. */
-export function ProductLoading({ barcode }: { barcode: string }) {
+/** `children` is what is known before the lookup answers. */
+export function ProductLoading({ children }: { children?: ReactNode }) {
   return (
     <Screen header={<StackHeader />}>
       <Skeleton>
-        <Row gap="lg">
+        <Row gap="lg" style={styles.heading}>
           <SkeletonBlock height={96} width={96} radius={RADII.card} />
           <Column isFlexible gap="sm">
             <SkeletonBlock height={22} width="90%" />
@@ -24,11 +24,13 @@ export function ProductLoading({ barcode }: { barcode: string }) {
         <SkeletonBlock height={108} radius={RADII.card} />
         <SkeletonBlock height={140} radius={RADII.card} />
       </Skeleton>
-      <Column style={styles.recall}>
-        <ProductRecallNotice subject={{ barcode, name: null, brand: null }} />
-      </Column>
+      <Column style={styles.footer}>{children}</Column>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ recall: { padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  // Cancels the skeleton's top padding, so that nothing moves when the product appears.
+  heading: { marginTop: -SPACING.lg },
+  footer: { padding: SPACING.lg },
+});

@@ -19,7 +19,7 @@ export function ProductScreen({ route }: RootScreenProps<"Product">) {
       </Screen>
     );
   }
-  if (!product) return <ProductLoading barcode={barcode} />;
+  if (!product) return <ProductLoading />;
   if (lookupState !== "found" && product.name === null) {
     return (
       <ProductUnresolved

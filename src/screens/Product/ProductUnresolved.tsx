@@ -25,10 +25,14 @@ type ProductUnresolvedProps = {
 export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnresolvedProps) {
   const { t } = useTranslation();
   const form = useProductForm(product);
+  // A recall is known from the barcode alone, so it does not wait for the lookup.
+  const recallNotice = (
+    <ProductRecallNotice subject={{ barcode: product.barcode, name: null, brand: null }} />
+  );
 
   // A retry must not hide what the user is typing.
   if (lookupState === "loading" && !form.isDirty) {
-    return <ProductLoading barcode={product.barcode} />;
+    return <ProductLoading>{recallNotice}</ProductLoading>;
   }
 
   return (
@@ -49,7 +53,7 @@ export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnre
     >
       <ScrollContent>
         <LookupNotice lookupState={lookupState} onRetry={onRetry} />
-        <ProductRecallNotice subject={product} />
+        {recallNotice}
         <SectionHeader title={t("product.manual.title")} />
         <ProductFields form={form} />
       </ScrollContent>

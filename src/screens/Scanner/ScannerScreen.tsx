@@ -15,7 +15,7 @@ const SCAN_MODES = ["look_up", "put_away"] as const;
 type ScanMode = (typeof SCAN_MODES)[number];
 
 /** The share of the screen that the collapsed sheet covers. */
-const SHEET_HEIGHT_RATIO = 0.52;
+const SHEET_HEIGHT_RATIO = 0.5;
 
 export function ScannerScreen({ navigation }: RootScreenProps<"Scanner">) {
   const { t } = useTranslation();

@@ -8,12 +8,15 @@ import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 const LONG_NAME_LENGTH = 48;
 
+/** Its height is capped, so that the verdict under it is always in view. */
 export function ProductHeading({ product }: { product: Product }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { barcode, brand, category, facts, foodId } = product;
   const name = product.name ?? t("product.unnamed");
-  const details = [brand, facts?.quantityText].filter(Boolean).join(" · ");
+  const details = [brand, facts?.quantityText?.replace(/(\d) /g, "$1\u00A0")]
+    .filter(Boolean)
+    .join(" · ");
 
   return (
     <Row gap="lg">
@@ -28,11 +31,17 @@ export function ProductHeading({ product }: { product: Product }) {
         <Text
           role="heading"
           variant={isCompact || name.length > LONG_NAME_LENGTH ? "section" : "heading"}
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.2}
         >
           {name}
         </Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {details || t(`common.categories.${category}`)}
         </Text>
       </Column>

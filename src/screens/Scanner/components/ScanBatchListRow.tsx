@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { IconButton } from "@components/buttons/IconButton";
 import { Row } from "@components/layout/Flex";
@@ -8,6 +9,8 @@ import { ProductThumbnail } from "@components/product/ProductThumbnail";
 import { RecallBadge } from "@components/recalls/RecallBadge";
 import { SafetyBadge } from "@components/safety/SafetyBadge";
 import { ExpiryBadge } from "@components/stock/ExpiryBadge";
+import { Text } from "@components/typography/Text";
+import { SPACING } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
 import { getRowVerdict, type ScanBatchRow } from "@domain/product/scanBatch";
 import { hasPlaceholderName } from "@domain/stock/stockItem";
@@ -38,8 +41,6 @@ export function ScanBatchListRow({ row, onEdit }: { row: ScanBatchRow; onEdit: (
         <ProductThumbnail barcode={barcode} foodId={draft.foodId} category={draft.category} />
       }
       title={draft.name}
-      subtitle={details.filter(Boolean).join(" · ")}
-      value={draft.expiryDate === null ? null : <ExpiryBadge item={draft} />}
       action={
         <IconButton
           variant="plain"
@@ -51,9 +52,15 @@ export function ScanBatchListRow({ row, onEdit }: { row: ScanBatchRow; onEdit: (
       onPress={onEdit}
     >
       <Row isWrapping gap="xs">
+        <Text variant="secondary" color="textSecondary" style={styles.details}>
+          {details.filter(Boolean).join(" · ")}
+        </Text>
         <RecallBadge kind={recallKind} />
         <SafetyBadge verdict={getRowVerdict(row, profile)} />
+        <ExpiryBadge item={draft} />
       </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ details: { marginRight: SPACING.xs } });
