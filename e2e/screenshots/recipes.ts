@@ -69,7 +69,7 @@ export const scenarios: Scenarios = {
 
   async "empty stock"(app, capture) {
     await app.openTab("Recipes");
-    await capture("suggestions");
+    await capture("empty stock");
     await app.navigate("RecipeDetail", { recipeId: RECIPE_IDS.chickenCurry });
     await pressButton(app, app.t("recipes.detail.addMissing"));
     await capture("added to the list");
@@ -81,7 +81,7 @@ export const scenarios: Scenarios = {
     await app.openTab("Recipes");
     await app.waitForIdle();
     await failRecipeSource(app);
-    await app.seed();
+    await app.setProfile({ diet: "pork_free" });
   },
 
   async error(app) {
@@ -94,8 +94,8 @@ export const scenarios: Scenarios = {
       services.recipeSource.suggest = () => new Promise(() => undefined);
     });
     await app.openTab("Recipes");
-    await capture("suggestions");
+    await capture("loading");
     await app.navigate("RecipeDetail", { recipeId: RECIPE_IDS.quiche });
-    await capture("detail");
+    await capture("loading a recipe");
   },
 };

@@ -56,7 +56,7 @@ const DISH_ICONS: Record<DishIllustration, IllustrationSource> = {
   sandwich,
   shellfish: shrimp,
   skillet: cooking,
-  soup: bowlWithSpoon,
+  soup: potOfFood,
   steak: cutOfMeat,
   stew: potOfFood,
   sundae: iceCream,

@@ -32,7 +32,7 @@ export const CREAM_DESSERTS: RecipeDefinition[] = [
       {
         en: "Remove the zest, pour into bowls and dust with the cinnamon. Eat warm, or refrigerate within 1 hour and eat by the next day.",
         fr: "Retirez le zeste, versez dans des coupes et saupoudrez de cannelle. Dégustez tiède, ou placez au réfrigérateur dans un délai de 1 heure et consommez d’ici le lendemain.",
-        es: "Retira la piel, reparte en cuencos y espolvorea con la canela. Tómalo templado, o refrigéralo antes de 1 hora y consúmelo como tarde al día siguiente.",
+        es: "Retira la piel, reparte en cuencos y espolvorea con la canela. Tómalo templado, o refrigéralo en menos de 1 hora y consúmelo como tarde al día siguiente.",
       },
     ],
   },
@@ -41,7 +41,7 @@ export const CREAM_DESSERTS: RecipeDefinition[] = [
     title: { en: "Crème caramel", fr: "Crème caramel", es: "Flan de huevo" },
     illustration: "custard",
     servings: 4,
-    minutes: 240,
+    minutes: 260,
     ingredients: [
       ["egg", 4, "pcs"],
       ["milk", 500, "ml"],

@@ -164,9 +164,9 @@ export const FISH_DISHES: RecipeDefinition[] = [
     ],
     steps: [
       {
-        en: "Slice the almonds and toast them in a dry pan for 2 minutes, until pale gold. Tip them onto a plate.",
-        fr: "Effilez les amandes et faites-les blondir à sec 2 minutes dans une poêle. Réservez-les sur une assiette.",
-        es: "Lamina las almendras y tuéstalas 2 minutos en una sartén sin aceite. Pásalas a un plato.",
+        en: "Chop the almonds roughly and toast them in a dry pan for 2 minutes, until pale gold. Tip them onto a plate.",
+        fr: "Concassez les amandes et faites-les blondir à sec 2 minutes dans une poêle. Réservez-les sur une assiette.",
+        es: "Trocea las almendras y tuéstalas 2 minutos en una sartén sin aceite. Pásalas a un plato.",
       },
       {
         en: "Dry the trout fillets, salt them and dust with the flour. Fry in half the butter over medium heat for 3 minutes a side, until opaque right through, and move to plates.",

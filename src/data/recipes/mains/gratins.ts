@@ -66,7 +66,7 @@ export const GRATINS: RecipeDefinition[] = [
       {
         en: "Mix with the potatoes and some pepper in a baking dish. Split the cheese through its thickness, lay it on top rind up and bake for 25 minutes, until bubbling.",
         fr: "Mélangez aux pommes de terre dans un plat à gratin et poivrez. Fendez le reblochon dans l’épaisseur, posez-le croûte vers le haut et enfournez 25 minutes, jusqu’à ce qu’il bouillonne.",
-        es: "Mezcla con las patatas y pimienta en una fuente. Abre el queso por la mitad a lo ancho, ponlo encima con la corteza hacia arriba y hornea 25 minutos, hasta que burbujee.",
+        es: "Mezcla con las patatas y pimienta en una fuente. Abre el queso en horizontal, ponlo encima con la corteza hacia arriba y hornea 25 minutos, hasta que burbujee.",
       },
     ],
   },

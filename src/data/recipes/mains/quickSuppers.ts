@@ -24,7 +24,7 @@ export const QUICK_SUPPERS: RecipeDefinition[] = [
       {
         en: "Butter half the slices of bread and lay them butter side down on a tray. Spread with half the cheese mixture, add the ham and close the sandwiches.",
         fr: "Beurrez la moitié des tranches de pain et posez-les sur une plaque, côté beurré dessous. Tartinez de la moitié du mélange, ajoutez le jambon et refermez.",
-        es: "Unta con mantequilla la mitad de las rebanadas y ponlas boca abajo en una bandeja. Cúbrelas con la mitad de la mezcla, añade el jamón y cierra los sándwiches.",
+        es: "Unta con mantequilla la mitad de las rebanadas y ponlas en una bandeja con ese lado hacia abajo. Cúbrelas con la mitad de la mezcla, añade el jamón y cierra los sándwiches.",
       },
       {
         en: "Spread the remaining cheese mixture on top and bake for 10 to 12 minutes, until golden.",

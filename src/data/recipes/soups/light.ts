@@ -4,7 +4,7 @@ export const LIGHT_SOUPS: RecipeDefinition[] = [
   {
     id: 26,
     title: { en: "Gazpacho", fr: "Gaspacho", es: "Gazpacho andaluz" },
-    illustration: "soup",
+    illustration: "bowl",
     servings: 4,
     minutes: 135,
     ingredients: [
@@ -38,7 +38,7 @@ export const LIGHT_SOUPS: RecipeDefinition[] = [
   {
     id: 27,
     title: { en: "Salmorejo", fr: "Salmorejo", es: "Salmorejo cordobés" },
-    illustration: "soup",
+    illustration: "bowl",
     servings: 4,
     minutes: 90,
     ingredients: [
@@ -151,7 +151,7 @@ export const LIGHT_SOUPS: RecipeDefinition[] = [
       fr: "Soupe froide de concombre au yaourt",
       es: "Sopa fría de pepino y yogur",
     },
-    illustration: "soup",
+    illustration: "bowl",
     servings: 4,
     minutes: 70,
     ingredients: [
