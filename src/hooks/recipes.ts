@@ -3,9 +3,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useProfile } from "@contexts/ProfileContext";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import { findRecipeDetail } from "@workflows/recipes/findRecipeDetail";
-import { STOCK_INDEX_TABLES } from "@workflows/recipes/readStockIndex";
 import { findTopRecipe, suggestRecipes } from "@workflows/recipes/suggestRecipes";
 import type { Session } from "@workflows/session";
+import { STOCK_ENTRY_TABLES } from "@workflows/stock/readStockEntries";
 
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useToday } from "./useToday";
@@ -23,7 +23,7 @@ function useRecipeQuery<Data>(
   const isFocused = useIsFocused();
   return useDatabaseQuery({
     queryKey: ["recipes", key, today, allergens, diet, language],
-    tables: STOCK_INDEX_TABLES,
+    tables: STOCK_ENTRY_TABLES,
     subscribed: isFocused,
     read: (session) => read(session, today),
   });
