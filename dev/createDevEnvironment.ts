@@ -3,7 +3,7 @@ import type { CameraService } from "@services/camera/CameraService";
 import type { Services } from "@services/Services";
 import { syncRecalls } from "@workflows/recalls/syncRecalls";
 import { openSession } from "@workflows/session";
-import type { AxiosAdapter } from "axios";
+import axios, { type AxiosAdapter } from "axios";
 
 import { createDevSettingsStore, type DevSettingsStore } from "./devSettings";
 import { createProviders } from "./providers/createProviders";
@@ -54,7 +54,8 @@ export function createDevEnvironment(platform: Services, clock: AdjustableClock)
 
   const sendRequest: AxiosAdapter = async (config) => {
     const { isOffline, providerMode } = settings.get();
-    if (providerMode === "live" && !isOffline) return platform.http.adapter(config);
+    if (providerMode === "live" && !isOffline)
+      return axios.getAdapter(platform.http.adapter)(config);
     if (providerMode === "slow") await clock.sleep(SLOW_LATENCY_MS);
     const response = await httpStandIn.adapter(config);
     return providerMode === "failing" ? { ...response, status: 503, data: "" } : response;

@@ -1,13 +1,8 @@
 import type { Page } from "playwright-core";
 
+import { completeFirstRun } from "./harness/firstRun";
 import { openApp, openInteractivePreview } from "./harness/openApp";
 import { SAMPLE_BARCODES } from "../dev/providers/sampleProducts";
-
-async function completeFirstRun(page: Page) {
-  await page.getByRole("button", { name: "Get started" }).click();
-  await page.getByRole("radio", { name: /^Refuse/ }).click();
-  await page.getByRole("button", { name: "Skip for now" }).click();
-}
 
 async function addShownProductToStock(page: Page) {
   await page.getByRole("button", { name: "Add to stock" }).click();

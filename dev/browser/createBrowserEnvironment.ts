@@ -5,7 +5,6 @@ import { expoLinks } from "@services/links/expoLinks";
 import { getDeviceLocale } from "@services/locale/getDeviceLocale";
 import { createBundledRecipeSource } from "@services/recipeSource/createBundledRecipeSource";
 import { dictionaryTranslator } from "@services/translator/dictionaryTranslator";
-import axios from "axios";
 import { randomUUID } from "expo-crypto";
 
 import { createBrowserFileService } from "./browserFileService";
@@ -46,7 +45,7 @@ export async function createBrowserEnvironment() {
       files: createBrowserFileService(),
       generateId: () => randomUUID(),
       getDeviceLocale,
-      http: { adapter: axios.getAdapter("xhr"), userAgent: null },
+      http: { adapter: "xhr", userAgent: null },
       keepAwake: { activate: async () => {}, deactivate: async () => {} },
       keyStore: browserKeyStore,
       links: { ...expoLinks, openSystemSettings },

@@ -3,6 +3,7 @@ import type { NetworkService } from "@services/network/NetworkService";
 import axios, {
   AxiosError,
   CanceledError,
+  type AxiosAdapter,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from "axios";
@@ -15,6 +16,7 @@ export type RequestOutcome = StandInResponse | "networkError" | "timeout";
 type Interceptor = { urlPart: string; outcome: RequestOutcome; remainingCount: number };
 
 export type HttpStandIn = HttpService & {
+  adapter: AxiosAdapter;
   /** Every request so far, including those that failed or were made offline. */
   requests: { url: string; headers: Record<string, unknown> }[];
   /** Answers the next `count` requests whose URL contains `urlPart` (default: all of them). */

@@ -11,6 +11,7 @@ module.exports = class TimeZoneEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     process.env.TZ = this.timeZone;
+    this.global.process.env.TZ = this.timeZone;
   }
 
   async teardown() {

@@ -4,12 +4,6 @@ import { createDeviceHttpService } from "./createDeviceHttpService";
 
 jest.mock("expo-constants", () => ({ expoConfig: null }));
 
-// React Native provides XMLHttpRequest, which axios looks for when it loads.
-jest.mock("axios", () => {
-  Object.assign(globalThis, { XMLHttpRequest: class {} });
-  return jest.requireActual("axios");
-});
-
 function getUserAgent(providerContact: string) {
   const { expo } = require("../../../app.json");
   Constants.expoConfig = { ...expo, version: "2.3.4", extra: { providerContact } };

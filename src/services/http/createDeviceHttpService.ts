@@ -1,4 +1,3 @@
-import axios from "axios";
 import Constants from "expo-constants";
 import { z } from "zod";
 
@@ -20,5 +19,5 @@ function getUserAgent(): string {
 }
 
 export function createDeviceHttpService(): HttpService {
-  return { adapter: axios.getAdapter("xhr"), userAgent: getUserAgent() };
+  return { adapter: "xhr", userAgent: getUserAgent() };
 }
