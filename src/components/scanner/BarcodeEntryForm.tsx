@@ -50,6 +50,7 @@ export function BarcodeEntryForm({ autoFocus, isLabelHidden, onBarcode }: Barcod
         label={t("scanner.entry.label")}
         placeholder={t("scanner.entry.placeholder")}
         leading={<Icon name="barcode" color="textSecondary" />}
+        maxFontSizeMultiplier={1.6}
         value={value}
         error={errorCode ? t(`scanner.entry.errors.${errorCode}`) : undefined}
         isLabelHidden={isLabelHidden}

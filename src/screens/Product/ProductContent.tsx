@@ -9,7 +9,6 @@ import { ScrollContent } from "@components/layout/ScrollContent";
 import { Sheet } from "@components/layout/Sheet";
 import { StackHeader } from "@components/layout/StackHeader";
 import { ProductPriceCard } from "@components/prices/ProductPriceCard";
-import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import { IngredientsCard } from "@components/safety/IngredientsCard";
 import { SafetyBanner } from "@components/safety/SafetyBanner";
 import { ProductStockCard } from "@components/stock/ProductStockCard";
@@ -28,6 +27,7 @@ import { ProductEditForm } from "./components/ProductEditForm";
 import { ProductGrades } from "./components/ProductGrades";
 import { ProductHeading } from "./components/ProductHeading";
 import { ProductSource } from "./components/ProductSource";
+import { RecallAndStatus } from "./components/RecallAndStatus";
 
 type ProductContentProps = { product: Product; lookupState: LookupState; onRetry: () => void };
 
@@ -64,8 +64,12 @@ export function ProductContent({ product, lookupState, onRetry }: ProductContent
     <Screen header={<StackHeader actions={headerActions} />} footer={footer}>
       <ScrollContent>
         <ProductHeading product={product} />
-        <SafetyBanner verdict={getSafetyVerdict(analysis, profile)} hasOpenRecall={hasOpenRecall} />
-        <ProductRecallNotice subject={recallSubject} />
+        <RecallAndStatus subject={recallSubject}>
+          <SafetyBanner
+            verdict={getSafetyVerdict(analysis, profile)}
+            hasOpenRecall={hasOpenRecall}
+          />
+        </RecallAndStatus>
         {isLookupPending ? <LookupNotice lookupState={lookupState} onRetry={onRetry} /> : null}
         {facts && isInStoreBarcode(barcode) ? (
           <Notice

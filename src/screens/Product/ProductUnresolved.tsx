@@ -7,11 +7,13 @@ import { ScrollContent } from "@components/layout/ScrollContent";
 import { SectionHeader } from "@components/layout/SectionHeader";
 import { StackHeader } from "@components/layout/StackHeader";
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
+import { Text } from "@components/typography/Text";
 import type { LookupState } from "@domain/product/lookupState";
 import type { Product } from "@domain/product/product";
 
 import { LookupNotice } from "./components/LookupNotice";
 import { ProductFields } from "./components/ProductFields";
+import { RecallAndStatus } from "./components/RecallAndStatus";
 import { useProductForm } from "./hooks/useProductForm";
 import { ProductLoading } from "./ProductLoading";
 
@@ -26,20 +28,26 @@ export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnre
   const { t } = useTranslation();
   const form = useProductForm(product);
   // A recall is known from the barcode alone, so it does not wait for the lookup.
-  const recallNotice = (
-    <ProductRecallNotice subject={{ barcode: product.barcode, name: null, brand: null }} />
-  );
+  const recallSubject = { barcode: product.barcode, name: null, brand: null };
 
   // A retry must not hide what the user is typing.
   if (lookupState === "loading" && !form.isDirty) {
-    return <ProductLoading>{recallNotice}</ProductLoading>;
+    return (
+      <ProductLoading>
+        <ProductRecallNotice subject={recallSubject} />
+      </ProductLoading>
+    );
   }
 
   return (
     <Screen
       header={
         <StackHeader
-          title={product.barcode}
+          title={
+            <Text role="heading" variant="large" isTabular maxFontSizeMultiplier={1.1}>
+              {product.barcode}
+            </Text>
+          }
           actions={<OfflineChip hasRequestFailed={lookupState === "offline"} />}
         />
       }
@@ -52,8 +60,9 @@ export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnre
       }
     >
       <ScrollContent>
-        <LookupNotice lookupState={lookupState} onRetry={onRetry} />
-        {recallNotice}
+        <RecallAndStatus subject={recallSubject}>
+          <LookupNotice lookupState={lookupState} onRetry={onRetry} />
+        </RecallAndStatus>
         <SectionHeader title={t("product.manual.title")} />
         <ProductFields form={form} />
       </ScrollContent>

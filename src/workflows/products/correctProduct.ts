@@ -2,7 +2,7 @@ import type { Executor } from "@db/Database";
 import { getOrCreateProduct, mergeProductCorrection } from "@db/repositories/productRepository";
 import type { ProductCorrection } from "@domain/product/product";
 
-import { completeProductStock } from "./completeProductStock";
+import { propagateProduct } from "./propagateProduct";
 
 /**
  * Saves the user's edit of a product, or a manual product: a correction of a barcode that has no
@@ -15,5 +15,5 @@ export async function correctProduct(
 ): Promise<void> {
   await getOrCreateProduct(transaction, barcode);
   await mergeProductCorrection(transaction, barcode, correction);
-  await completeProductStock(transaction, barcode);
+  await propagateProduct(transaction, barcode);
 }

@@ -4,7 +4,7 @@ import { markProductNotFound, saveProductFacts } from "@db/repositories/productR
 import type { ProductFacts } from "@domain/product/productFacts";
 
 import { analyzeAndSaveProduct } from "./analyzeStoredProducts";
-import { completeProductStock } from "./completeProductStock";
+import { propagateProduct } from "./propagateProduct";
 import type { Session } from "../session";
 
 /** Stores the provider's answer together with its analysis, so that no read sees one alone. */
@@ -18,7 +18,7 @@ export function saveLookupAnswer(
     if (answer.status === "not_found") return markProductNotFound(transaction, barcode, now);
     await saveProductFacts(transaction, barcode, answer.facts, now);
     await analyzeAndSaveProduct(transaction, barcode, answer.facts);
-    await completeProductStock(transaction, barcode);
+    await propagateProduct(transaction, barcode);
   });
 }
 

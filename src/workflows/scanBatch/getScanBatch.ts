@@ -8,10 +8,11 @@ import type { CalendarDate } from "@domain/date/calendarDate";
 import { toStockSubject, type ProductSummary } from "@domain/product/product";
 import { mergeWithStockItem, type ScanBatchRow } from "@domain/product/scanBatch";
 import { isEarlierRecall } from "@domain/recalls/recallMatch";
+import { findItemForProduct } from "@domain/shopping/listEntry";
 import type { StockDraft } from "@domain/stock/stockItem";
 import { canCompleteDraft, completeDraft } from "@domain/stock/suggestion";
 
-import { findUnscannedStockItem } from "../stock/attachBarcode";
+import { listUnscannedStockItems } from "../stock/attachBarcode";
 
 /** Every table that `getScanBatch` reads. */
 export const SCAN_BATCH_READ_TABLES = [
@@ -43,17 +44,18 @@ export async function resolveScanBatchEntries(
   today: CalendarDate,
 ): Promise<ResolvedEntry[]> {
   const entries = await listScanBatchEntries(executor);
+  if (entries.length === 0) return [];
   const barcodes = entries.map(({ barcode }) => barcode);
   const products = await getProductSummaries(executor, barcodes);
 
+  let unmatchedItems = await listUnscannedStockItems(executor, today);
   const resolvedEntries: ResolvedEntry[] = [];
   // Oldest first, so that a later scan never takes the stock item that an earlier one matched.
   for (const entry of entries.toReversed()) {
     const product = products.get(entry.barcode) ?? null;
     const scannedDraft = await completeFromProduct(executor, entry.draft, product, today);
-    const item = await findUnscannedStockItem(executor, scannedDraft, today);
-    const isTaken = resolvedEntries.some(({ matchingItem }) => matchingItem?.id === item?.id);
-    const matchingItem = isTaken ? null : item;
+    const matchingItem = findItemForProduct(unmatchedItems, scannedDraft) ?? null;
+    unmatchedItems = unmatchedItems.filter((item) => item !== matchingItem);
     const draft = matchingItem
       ? mergeWithStockItem(scannedDraft, matchingItem, entry.isEdited)
       : scannedDraft;

@@ -16,11 +16,13 @@ import { getRowVerdict, type ScanBatchRow } from "@domain/product/scanBatch";
 import { hasPlaceholderName } from "@domain/stock/stockItem";
 import { useLookupState } from "@hooks/products";
 import { useFormatters } from "@hooks/useFormatters";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 export function ScanBatchListRow({ row, onEdit }: { row: ScanBatchRow; onEdit: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const isCompact = useIsCompactLayout();
   const { formatQuantity } = useFormatters();
   const { draft, product, matchingItem, recallKind } = row;
   const { barcode } = row.entry;
@@ -38,7 +40,9 @@ export function ScanBatchListRow({ row, onEdit }: { row: ScanBatchRow; onEdit: (
   return (
     <ListRow
       leading={
-        <ProductThumbnail barcode={barcode} foodId={draft.foodId} category={draft.category} />
+        isCompact ? null : (
+          <ProductThumbnail barcode={barcode} foodId={draft.foodId} category={draft.category} />
+        )
       }
       title={draft.name}
       action={
