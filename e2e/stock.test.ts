@@ -17,8 +17,8 @@ it("consumes an item with one swipe to the right", async () => {
 
   await swipe(row, SWIPE_DISTANCE);
 
+  await page.getByText("Used: Baby spinach").waitFor();
   await row.waitFor({ state: "detached" });
-  expect(await page.getByText("Used: Baby spinach").isVisible()).toBe(true);
   expect(await page.getByRole("dialog").count()).toBe(0);
 });
 
@@ -27,8 +27,9 @@ it("discards an item with one swipe to the left", async () => {
 
   await swipe(row, -SWIPE_DISTANCE);
 
+  await page.getByText("Thrown away: Baby spinach").waitFor();
   await row.waitFor({ state: "detached" });
-  expect(await page.getByText("Thrown away: Baby spinach").isVisible()).toBe(true);
+  expect(await page.getByRole("dialog").count()).toBe(0);
 });
 
 it("puts a swiped row back in its position on Undo", async () => {

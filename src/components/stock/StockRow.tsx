@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,12 +27,13 @@ function StockRowContent({ entry, showsLocation, actions, onPress }: StockRowPro
   const { t } = useTranslation();
   const { item } = entry;
   const details = useStockItemDetails(item, showsLocation);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [item.id]);
   const actionNames = isCounted(item)
     ? (["consumeOne", "consume", "discard"] as const)
     : (["consume", "discard"] as const);
 
   return (
-    <StockSwipeable item={item} actions={actions}>
+    <StockSwipeable item={item} actions={actions} onSwipingChange={setIsSwiping}>
       <ListRow
         title={item.name}
         subtitle={details}
@@ -52,7 +54,10 @@ function StockRowContent({ entry, showsLocation, actions, onPress }: StockRowPro
           const actionName = actionNames.find((name) => name === nativeEvent.actionName);
           if (actionName) actions[actionName](item);
         }}
-        onPress={() => onPress(item)}
+        onPress={() => {
+          // The release that ends a swipe must not open the editor of an item that is leaving.
+          if (!isSwiping) onPress(item);
+        }}
       >
         <StockWarnings entry={entry} />
       </ListRow>

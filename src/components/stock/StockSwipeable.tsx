@@ -1,4 +1,3 @@
-import { useRecyclingState } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -48,13 +47,13 @@ type StockSwipeableProps = {
   item: StockItem;
   actions: StockActions;
   children: ReactNode;
+  onSwipingChange: (isSwiping: boolean) => void;
 };
 
 /** One swipe to the right consumes the item, and one to the left discards it. */
-export function StockSwipeable({ item, actions, children }: StockSwipeableProps) {
+export function StockSwipeable({ item, actions, children, onSwipingChange }: StockSwipeableProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useRecyclingState(false, [item.id]);
 
   // A recycled row must not inherit the open position of the item that it showed before.
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
@@ -75,17 +74,15 @@ export function StockSwipeable({ item, actions, children }: StockSwipeableProps)
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderLeftActions={() => <ActionPane action="consume" />}
       renderRightActions={() => <ActionPane action="discard" />}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={commitSwipe}
     >
-      <View style={isSwiping && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // A row that is sliding takes no press, which would open the editor of an item that is leaving.
-  inert: { pointerEvents: "none" },
   pane: { flex: 1, justifyContent: "center", paddingHorizontal: SPACING.xl },
 });

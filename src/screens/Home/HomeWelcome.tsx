@@ -7,7 +7,9 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@components/buttons/Button";
 import { EmptyState } from "@components/feedback/EmptyState";
+import { Row } from "@components/layout/Flex";
 import { ScrollContent } from "@components/layout/ScrollContent";
+import { ToBuyTile } from "@components/lists/ToBuyTile";
 
 export function HomeWelcome({ onScan, onAdd }: { onScan: () => void; onAdd: () => void }) {
   const { t } = useTranslation();
@@ -22,6 +24,9 @@ export function HomeWelcome({ onScan, onAdd }: { onScan: () => void; onAdd: () =
         <Button icon="barcode-scan" label={t("common.actions.scan")} onPress={onScan} />
         <Button variant="secondary" label={t("stock.addWithoutBarcode")} onPress={onAdd} />
       </EmptyState>
+      <Row>
+        <ToBuyTile isHiddenAtZero />
+      </Row>
     </ScrollContent>
   );
 }
