@@ -3,7 +3,7 @@ import { getFood } from "@domain/catalog/food";
 import type { DietaryProfile } from "@domain/profile/profile";
 import { indexStock, type StockCandidate } from "@domain/recipes/ingredientStock";
 import type { Recipe } from "@domain/recipes/recipe";
-import type { StockDraft } from "@domain/stock/stockItem";
+import type { StockDraft, StockItem } from "@domain/stock/stockItem";
 import { createBundledRecipeSource } from "@services/recipeSource/createBundledRecipeSource";
 import { dictionaryTranslator } from "@services/translator/dictionaryTranslator";
 import type { Session } from "@workflows/session";
@@ -29,13 +29,16 @@ export function buildRecipe(foodIds: FoodId[], overrides: Partial<Recipe> = {}):
   };
 }
 
-export function buildCandidate(foodId: FoodId, draft: Partial<StockDraft> = {}): StockCandidate {
+export function buildCandidate(
+  foodId: FoodId,
+  draft: Partial<StockDraft> = {},
+): StockCandidate<StockItem> {
   const item = buildStockItem({ id: foodId, foodId, ...draft });
   return { item, foodId, analysis: null, isRecalled: false };
 }
 
 export function buildStockIndex(
-  candidates: StockCandidate[],
+  candidates: StockCandidate<StockItem>[],
   profile: Partial<DietaryProfile> = {},
 ) {
   return indexStock(candidates, { allergens: [], diet: "none", warnDays: 3, ...profile }, TODAY);

@@ -23,7 +23,7 @@ function isUsedUp(item: StockItem, amount: RecipeAmount | null): boolean {
 /** Lists each usable item once. Only an ingredient's most urgent item can be marked as finished. */
 export function buildCookedChecklist(
   ingredients: readonly Ingredient[],
-  stockIndex: StockIndex,
+  stockIndex: StockIndex<StockItem>,
 ): ChecklistEntry[] {
   const entries = new Map<string, ChecklistEntry>();
   for (const { foodId, amount } of ingredients) {

@@ -4,6 +4,7 @@ import { getDateIn, TODAY } from "@test/helpers/stockFixtures";
 import { listUsableFoodIds, type StockCandidate } from "./ingredientStock";
 import type { DietaryProfile } from "../profile/profile";
 import type { Finding, ProductAnalysis } from "../safety/productAnalysis";
+import type { StockItem } from "../stock/stockItem";
 
 const YESTERDAY = getDateIn(-1);
 
@@ -16,7 +17,7 @@ function buildAnalysis(...findings: Omit<Finding, "words">[]): ProductAnalysis {
 }
 
 /** Returns the exclusion reason of `candidate`, or its expiry state if it is usable. */
-function getOutcome(candidate: StockCandidate, profile?: Partial<DietaryProfile>) {
+function getOutcome(candidate: StockCandidate<StockItem>, profile?: Partial<DietaryProfile>) {
   const stock = buildStockIndex([candidate], profile).get(candidate.foodId);
   return stock?.excludedItems[0]?.reason ?? stock?.usableItems[0]?.state;
 }

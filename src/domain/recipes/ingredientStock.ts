@@ -10,9 +10,22 @@ import type { ProductAnalysis } from "../safety/productAnalysis";
 import { getSafetyVerdict } from "../safety/verdict";
 import type { StockItem } from "../stock/stockItem";
 
+/** What ranking needs of a stock item. */
+export type IngredientItem = Pick<
+  StockItem,
+  | "id"
+  | "barcode"
+  | "name"
+  | "foodId"
+  | "dateType"
+  | "isDateEstimated"
+  | "expiryDate"
+  | "useWithinDate"
+>;
+
 /** An active item that maps to a food, with what is known about its safety. */
-export type StockCandidate = {
-  item: StockItem;
+export type StockCandidate<Item = IngredientItem> = {
+  item: Item;
   foodId: FoodId;
   analysis: ProductAnalysis | "pending" | null;
   isRecalled: boolean;
@@ -21,14 +34,17 @@ export type StockCandidate = {
 export type ExclusionReason = "recalled" | "past_use_by" | "profile";
 
 /** The stock that matches one ingredient, each list in the order of the candidates. */
-export type IngredientStock = {
-  usableItems: { item: StockItem; state: ExpiryState }[];
-  excludedItems: { item: StockItem; reason: ExclusionReason }[];
+export type IngredientStock<Item> = {
+  usableItems: { item: Item; state: ExpiryState }[];
+  excludedItems: { item: Item; reason: ExclusionReason }[];
 };
 
-export type StockIndex = ReadonlyMap<FoodId, IngredientStock>;
+export type StockIndex<Item = IngredientItem> = ReadonlyMap<FoodId, IngredientStock<Item>>;
 
-function isPastUseBy({ dateType, isDateEstimated, expiryDate }: StockItem, today: CalendarDate) {
+function isPastUseBy(
+  { dateType, isDateEstimated, expiryDate }: IngredientItem,
+  today: CalendarDate,
+) {
   return dateType === "use_by" && !isDateEstimated && expiryDate !== null && expiryDate < today;
 }
 
@@ -53,12 +69,12 @@ function findExclusionReason(
 }
 
 /** Files each candidate under every ingredient that it can serve as. */
-export function indexStock(
-  candidates: readonly StockCandidate[],
+export function indexStock<Item extends IngredientItem>(
+  candidates: readonly StockCandidate<Item>[],
   profile: DietaryProfile & Pick<Profile, "warnDays">,
   today: CalendarDate,
-): StockIndex {
-  const index = new Map<FoodId, IngredientStock>();
+): StockIndex<Item> {
+  const index = new Map<FoodId, IngredientStock<Item>>();
   for (const candidate of candidates) {
     const { item, foodId } = candidate;
     const reason = findExclusionReason(candidate, profile, today);

@@ -50,8 +50,7 @@ export const recipes = {
   machineTranslated: "Machine-translated from English",
   noStock: {
     title: "Nothing to cook with yet",
-    message:
-      "Scan your groceries to see what they make. Until then, the simplest recipes come first.",
+    message: "Scan your groceries, or start with these simple recipes.",
   },
   cached: {
     title: "Showing saved recipes",

@@ -52,9 +52,8 @@ export const recipes: Translation<typeof source> = {
   hidden_other: "{{count}} recetas ocultas por tus alérgenos y tu dieta",
   machineTranslated: "Traducción automática del inglés",
   noStock: {
-    title: "Aún no hay nada que cocinar",
-    message:
-      "Escanea tu compra para ver qué puedes preparar. Mientras, verás primero las recetas más sencillas.",
+    title: "Aún no tienes ingredientes",
+    message: "Escanea tu compra o empieza por estas recetas sencillas.",
   },
   cached: {
     title: "Recetas guardadas",
@@ -84,7 +83,7 @@ export const recipes: Translation<typeof source> = {
     steps: "Preparación",
     step: "Paso {{number}}. {{text}}",
     untranslated: "No se han podido traducir los pasos, así que se muestran en inglés.",
-    addMissing: "Añadir lo que falta a la lista",
+    addMissing: "Añadir lo que falta",
   },
   ingredient: {
     inStock: "Lo tienes",

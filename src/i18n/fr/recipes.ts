@@ -41,8 +41,8 @@ export const recipes: Translation<typeof source> = {
     useFirst: "En priorité : {{foods}}",
     checkFirst: "À vérifier d’abord : {{foods}}",
     missing: "Il manque : {{foods}}",
-    uses: "Avec {{foods}}",
-    alsoUses: "Avec aussi {{foods}}",
+    uses: "Utilise : {{foods}}",
+    alsoUses: "Utilise aussi : {{foods}}",
   },
   top: {
     overline: "À cuisiner aujourd’hui",
@@ -52,9 +52,8 @@ export const recipes: Translation<typeof source> = {
   hidden_other: "{{count}} recettes masquées selon vos allergènes et votre régime",
   machineTranslated: "Traduction automatique de l’anglais",
   noStock: {
-    title: "Rien à cuisiner pour l’instant",
-    message:
-      "Scannez vos courses pour voir quoi en faire. En attendant, voici d’abord les recettes les plus simples.",
+    title: "Aucun ingrédient en stock",
+    message: "Scannez vos courses, ou partez de ces recettes simples.",
   },
   cached: {
     title: "Recettes enregistrées",
@@ -85,7 +84,7 @@ export const recipes: Translation<typeof source> = {
     steps: "Préparation",
     step: "Étape {{number}}. {{text}}",
     untranslated: "Les étapes n’ont pas pu être traduites et s’affichent en anglais.",
-    addMissing: "Ajouter les manquants à la liste",
+    addMissing: "Ajouter ce qui manque",
   },
   ingredient: {
     inStock: "En stock",

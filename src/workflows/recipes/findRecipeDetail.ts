@@ -1,9 +1,11 @@
 import type { Language } from "@data/vocabulary";
 import { getProfile } from "@db/repositories/profileRepository";
+import { listActiveStockItems } from "@db/repositories/stockRepository";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import { isRecipeAllowed } from "@domain/recipes/dietaryFit";
 import type { StockIndex } from "@domain/recipes/ingredientStock";
 import { matchRecipe, type RecipeMatch } from "@domain/recipes/ranking";
+import type { StockItem } from "@domain/stock/stockItem";
 import type { Translator } from "@services/translator/Translator";
 
 import { fetchRecipes } from "./fetchRecipes";
@@ -12,7 +14,10 @@ import type { Session } from "../session";
 
 export type TranslatedSteps = { texts: string[]; language: Language };
 
-export type RecipeDetail = RecipeMatch & { stockIndex: StockIndex; steps: TranslatedSteps };
+export type RecipeDetail = RecipeMatch & {
+  stockIndex: StockIndex<StockItem>;
+  steps: TranslatedSteps;
+};
 
 /** Falls back to the English source if the translator fails. */
 async function translateSteps(
@@ -35,7 +40,8 @@ export async function findRecipeDetail(
   today: CalendarDate,
 ): Promise<RecipeDetail | null> {
   const profile = await getProfile(session.database);
-  const stockIndex = await readStockIndex(session.database, profile, today);
+  const items = await listActiveStockItems(session.database);
+  const stockIndex = await readStockIndex(session.database, items, profile, today);
   const { recipes } = await fetchRecipes(session, stockIndex, profile.language);
   const recipe = recipes.find(({ id }) => id === recipeId);
   if (!recipe || !isRecipeAllowed(recipe, profile)) return null;

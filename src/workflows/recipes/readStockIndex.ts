@@ -1,24 +1,18 @@
-import type { FoodId } from "@data/catalog/foods";
 import type { Executor } from "@db/Database";
 import { getProductSummaries } from "@db/repositories/productRepository";
 import { getRecalledItemIds } from "@db/repositories/recallMatchRepository";
-import { listActiveStockItems } from "@db/repositories/stockRepository";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import { hasDietaryRules, type Profile } from "@domain/profile/profile";
-import { indexStock, type StockCandidate, type StockIndex } from "@domain/recipes/ingredientStock";
+import { indexStock, type IngredientItem, type StockIndex } from "@domain/recipes/ingredientStock";
 import { analyzeName } from "@domain/safety/analyzeProduct";
-import type { StockItem } from "@domain/stock/stockItem";
 
-type MappedItem = StockItem & { foodId: FoodId };
-
-/** Reads the tables of `STOCK_ENTRY_TABLES`. Products are read only if the profile has rules. */
-export async function readStockIndex(
+/** Indexes `items`, which are in order of due date, with their recall matches and analyses. */
+export async function readStockIndex<Item extends IngredientItem>(
   executor: Executor,
+  items: readonly Item[],
   profile: Profile,
   today: CalendarDate,
-): Promise<StockIndex> {
-  const activeItems = await listActiveStockItems(executor);
-  const items = activeItems.filter((item): item is MappedItem => item.foodId !== null);
+): Promise<StockIndex<Item>> {
   const recalledIds = await getRecalledItemIds(
     executor,
     items.map(({ id }) => id),
@@ -27,10 +21,11 @@ export async function readStockIndex(
   const barcodes = needsAnalysis ? items.flatMap(({ barcode }) => barcode ?? []) : [];
   const products = await getProductSummaries(executor, barcodes);
 
-  const candidates = items.map((item): StockCandidate => {
+  const candidates = items.flatMap((item) => {
+    if (!item.foodId) return [];
     const product = item.barcode ? products.get(item.barcode) : undefined;
     const analysis = needsAnalysis ? (product?.analysis ?? analyzeName(item.name)) : null;
-    return { item, foodId: item.foodId, analysis, isRecalled: recalledIds.has(item.id) };
+    return [{ item, foodId: item.foodId, analysis, isRecalled: recalledIds.has(item.id) }];
   });
   return indexStock(candidates, profile, today);
 }

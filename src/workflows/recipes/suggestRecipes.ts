@@ -1,3 +1,4 @@
+import { listIngredientItems } from "@db/repositories/ingredientItemRepository";
 import { getProfile } from "@db/repositories/profileRepository";
 import { countActiveStockItems } from "@db/repositories/stockRepository";
 import { addCalendarDays, type CalendarDate } from "@domain/date/calendarDate";
@@ -21,7 +22,8 @@ export async function suggestRecipes(
   today: CalendarDate,
 ): Promise<RecipeSuggestions> {
   const profile = await getProfile(session.database);
-  const stockIndex = await readStockIndex(session.database, profile, today);
+  const items = await listIngredientItems(session.database);
+  const stockIndex = await readStockIndex(session.database, items, profile, today);
   const { recipes, isCached } = await fetchRecipes(session, stockIndex, profile.language);
   const matches = rankRecipes(filterAllowedRecipes(recipes, profile), stockIndex);
   return { matches, hiddenCount: recipes.length - matches.length, isCached };

@@ -10,7 +10,7 @@ import type { StockItem } from "@domain/stock/stockItem";
 import { IngredientRow } from "./IngredientRow";
 import { MatchedItems } from "./MatchedItems";
 
-type IngredientListProps = { ingredients: Ingredient[]; stockIndex: StockIndex };
+type IngredientListProps = { ingredients: Ingredient[]; stockIndex: StockIndex<StockItem> };
 
 export function IngredientList({ ingredients, stockIndex }: IngredientListProps) {
   const [selection, setSelection] = useState<{ foodId: FoodId; items: StockItem[] } | null>(null);

@@ -22,7 +22,7 @@ const MARKS = {
 
 type IngredientRowProps = {
   ingredient: Ingredient;
-  stock: IngredientStock | undefined;
+  stock: IngredientStock<StockItem> | undefined;
   onShowItems: (items: StockItem[]) => void;
 };
 

@@ -2,25 +2,27 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@components/layout/Card";
-import { Row } from "@components/layout/Flex";
+import { Column, Row } from "@components/layout/Flex";
 import { RecipeNote } from "@components/recipes/RecipeNote";
 import { Text } from "@components/typography/Text";
 import { RADII } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
 import { useTheme } from "@contexts/ThemeContext";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import type { TranslatedSteps } from "@workflows/recipes/findRecipeDetail";
 
 export function StepList({ steps }: { steps: TranslatedSteps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language } = useProfile();
+  const Step = useIsCompactLayout() ? Column : Row;
   return (
     <Card gap="lg">
       {steps.language === language ? null : (
         <RecipeNote icon="translate-off" text={t("recipes.detail.untranslated")} />
       )}
       {steps.texts.map((text, index) => (
-        <Row key={index} gap="md" align="flex-start">
+        <Step key={index} gap="sm" align="flex-start">
           <View aria-hidden style={[styles.number, { backgroundColor: colors.primaryTint }]}>
             <Text variant="secondaryStrong" color="primary" maxFontSizeMultiplier={1.3}>
               {index + 1}
@@ -32,7 +34,7 @@ export function StepList({ steps }: { steps: TranslatedSteps }) {
           >
             {text}
           </Text>
-        </Row>
+        </Step>
       ))}
     </Card>
   );
@@ -47,5 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
   },
   // Steps are read at arm's length.
-  text: { flex: 1, fontSize: 17, lineHeight: 25 },
+  text: { fontSize: 17, lineHeight: 25 },
 });
