@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { getCurrentPrices } from "@db/repositories/priceRepository";
 import type { ProductReference } from "@domain/prices/productKey";
 import { recordPrice, removePrice, type PriceRequest } from "@workflows/shopping/changePrices";
 import {
@@ -18,6 +19,14 @@ export function useProductPricesQuery({ barcode, name }: ProductReference) {
     queryKey: ["productPrices", barcode, name],
     tables: PRICE_TABLES,
     read: ({ database }) => readProductPrices(database, { barcode, name }),
+  });
+}
+
+export function useCurrentPricesQuery(productKeys: readonly string[]) {
+  return useDatabaseQuery({
+    queryKey: ["currentPrices", productKeys],
+    tables: ["price_records", "stores"],
+    read: ({ database }) => getCurrentPrices(database, productKeys),
   });
 }
 

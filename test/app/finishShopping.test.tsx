@@ -124,6 +124,17 @@ describe("a price carried over from another store", () => {
     });
   }
 
+  it("gives way to the last price of the store chosen in the review", async () => {
+    const app = await renderList("Shopping", [{ name: "Yogurt", isTicked: true }], {
+      seed: async (session) => {
+        await recordTestPrice(session, { name: "Yogurt", storeName: "Market", priceCents: 180 });
+        await recordTestPrice(session, { name: "Yogurt", storeName: "Kiosk", priceCents: 250 });
+      },
+    });
+    await openReviewAtMarket(app);
+    expect(await screen.findByLabelText("Price each, Yogurt")).toHaveDisplayValue("1.80");
+  });
+
   it("is not recorded by default", async () => {
     const app = await renderCarriedOverTrip();
     await openReviewAtMarket(app);

@@ -100,6 +100,7 @@ export function QuickAddBar({ listId, autoFocus, leading, onAdded }: QuickAddBar
             value={text}
             error={error}
             autoFocus={autoFocus}
+            maxFontSizeMultiplier={1.5}
             returnKeyType="done"
             submitBehavior="submit"
             onChangeText={(newText) => {

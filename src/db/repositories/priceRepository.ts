@@ -2,13 +2,21 @@ import { z } from "zod";
 
 import type { PricedProduct, PriceEntry, PriceRecord } from "@domain/prices/priceRecord";
 import { getProductKey, type ProductReference } from "@domain/prices/productKey";
+import type { ShoppingList } from "@domain/shopping/shoppingList";
 import { normalizeText } from "@domain/text/normalize";
 
 import type { Executor } from "../Database";
 import { pricedProductRowSchema, priceRecordRowSchema } from "../schemas/shoppingRows";
 import { buildSearchCondition, insertRows, JSON_LIST, selectRows } from "../statements";
 
-const storePriceRowSchema = priceRecordRowSchema.extend({ store_name: z.string() });
+// Ranges and formats were checked on entry. Checking them again would dominate a page read.
+const storePriceRowSchema = priceRecordRowSchema.extend({
+  price_cents: z.number(),
+  date: z.string(),
+  store_name: z.string(),
+});
+
+const itemPriceRowSchema = storePriceRowSchema.extend({ item_id: z.string() });
 
 function toPriceRecord(row: z.output<typeof storePriceRowSchema>): PriceRecord {
   return {
@@ -68,6 +76,34 @@ export async function getCurrentPrices(
     pricesByProduct.set(row.product_key, records);
   }
   return pricesByProduct;
+}
+
+/**
+ * By item id, the record that estimates each item of a list: the latest in the item's price unit
+ * at the list's store, else at any store.
+ */
+export async function getEstimateRecords(
+  executor: Executor,
+  { id: listId, storeId }: Pick<ShoppingList, "id" | "storeId">,
+): Promise<Map<string, PriceRecord>> {
+  const selectLatest = (storeCondition: string) => `(
+    SELECT rowid FROM price_records
+    WHERE product_key = item.product_key AND ${storeCondition}
+      AND price_unit = CASE item.unit WHEN 'g' THEN 'kg' WHEN 'ml' THEN 'l' ELSE item.unit END
+    ORDER BY date DESC, rowid DESC LIMIT 1
+  )`;
+  const rows = await selectRows(
+    executor,
+    itemPriceRowSchema,
+    `SELECT record.*, stores.name AS store_name, item.id AS item_id
+     FROM list_items AS item
+     JOIN price_records AS record
+       ON record.rowid = coalesce(${selectLatest("store_id = ?")}, ${selectLatest("TRUE")})
+     JOIN stores ON stores.id = record.store_id
+     WHERE item.list_id = ?`,
+    [storeId, listId],
+  );
+  return new Map(rows.map((row) => [row.item_id, toPriceRecord(row)]));
 }
 
 /** One page of the products that have a price, by name. */

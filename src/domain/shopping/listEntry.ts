@@ -1,7 +1,6 @@
 import type { ItemPrice } from "./itemPrice";
 import type { ListItem, ShoppingList } from "./shoppingList";
 import { getFoodLineage } from "../catalog/food";
-import type { PriceRecord } from "../prices/priceRecord";
 import type { ProductSummary } from "../product/product";
 import type { MatchKind } from "../recalls/recallMatch";
 import { hasPlaceholderName } from "../stock/stockItem";
@@ -11,8 +10,6 @@ import { normalizeText } from "../text/normalize";
 export type ListEntry = ListItem & {
   /** The price for the list's store. */
   price: ItemPrice | null;
-  /** The latest record of each store, latest first. */
-  currentPrices: PriceRecord[];
   product: ProductSummary | null;
   recallKind: MatchKind | null;
 };

@@ -82,7 +82,6 @@ export const lists = {
     ticked: "Ticked off",
     added: "Added to the basket",
     alreadyTicked: "Already in the basket",
-    backToList: "Back to the list",
   },
   finish: {
     title: "Finish shopping",

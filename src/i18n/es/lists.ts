@@ -86,7 +86,6 @@ export const lists: Translation<typeof source> = {
     ticked: "Marcado",
     added: "Añadido a la cesta",
     alreadyTicked: "Ya está en la cesta",
-    backToList: "Volver a la lista",
   },
   finish: {
     title: "Terminar la compra",

@@ -36,7 +36,7 @@ export const prices: Translation<typeof source> = {
     message: "Anota lo que cuesta en cada tienda para ver dónde es más barato.",
   },
   index: {
-    search: "Buscar precios",
+    search: "Buscar",
     emptyTitle: "Descubre dónde es más barato",
     emptyMessage: "Los precios se guardan al terminar la compra. También puedes anotar uno a mano.",
     noMatchTitle: "Sin resultados",

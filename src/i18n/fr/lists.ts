@@ -86,7 +86,6 @@ export const lists: Translation<typeof source> = {
     ticked: "Coché",
     added: "Ajouté au panier",
     alreadyTicked: "Déjà dans le panier",
-    backToList: "Retour à la liste",
   },
   finish: {
     title: "Terminer les courses",

@@ -36,7 +36,7 @@ export const prices: Translation<typeof source> = {
     message: "Notez son prix dans chaque magasin pour voir où il est le plus bas.",
   },
   index: {
-    search: "Rechercher un prix",
+    search: "Rechercher",
     emptyTitle: "Sachez où c’est moins cher",
     emptyMessage: "Les prix sont enregistrés à la fin des courses. Vous pouvez aussi en noter un.",
     noMatchTitle: "Aucun résultat",

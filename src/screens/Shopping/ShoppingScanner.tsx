@@ -13,12 +13,13 @@ import { useTheme } from "@contexts/ThemeContext";
 import type { ListContent } from "@domain/shopping/listEntry";
 import { useScanListItemMutation } from "@hooks/listItems";
 import { useHardwareBack } from "@hooks/useHardwareBack";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 import { ItemPriceBar } from "./components/ItemPriceBar";
 import { ScanResult } from "./components/ScanResult";
 import { TripTotals } from "./components/TripTotals";
 
-const MAX_PANEL_HEIGHT_RATIO = 0.42;
+const MAX_PANEL_HEIGHT_RATIO = 0.46;
 
 type ShoppingScannerProps = { content: ListContent; onClose: () => void };
 
@@ -27,9 +28,11 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // On a small screen the camera and the warnings need the room.
+  const hasTotals = !useIsCompactLayout();
   const [isEditingPrice, setIsEditingPrice] = useState(false);
   const [barHeight, setBarHeight] = useState(0);
-  useSnackbarOffset(barHeight);
+  useSnackbarOffset(hasTotals ? barHeight : insets.bottom);
   const scan = useScanListItemMutation(content.list.id);
   const entry = content.entries.find(({ id }) => id === scan.data?.itemId);
   const pricedEntry = isEditingPrice ? entry : undefined;
@@ -53,7 +56,10 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
       {pricedEntry ? null : (
         <ScrollView
           key={scan.variables}
-          contentContainerStyle={styles.panelContent}
+          contentContainerStyle={[
+            styles.panelContent,
+            !hasTotals && { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
           style={[
             styles.panel,
             { maxHeight: height * MAX_PANEL_HEIGHT_RATIO, backgroundColor: colors.background },
@@ -67,22 +73,24 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
           />
         </ScrollView>
       )}
-      <ActionBar bottomInset={insets.bottom} onHeightChange={setBarHeight}>
-        {pricedEntry ? (
-          <ItemPriceBar
-            entry={pricedEntry}
-            storeId={content.list.storeId}
-            onClose={() => setIsEditingPrice(false)}
-          />
-        ) : (
-          <TripTotals
-            content={content}
-            action={
-              <Button variant="secondary" label={t("lists.scan.backToList")} onPress={onClose} />
-            }
-          />
-        )}
-      </ActionBar>
+      {pricedEntry || hasTotals ? (
+        <ActionBar bottomInset={insets.bottom} onHeightChange={setBarHeight}>
+          {pricedEntry ? (
+            <ItemPriceBar
+              entry={pricedEntry}
+              storeId={content.list.storeId}
+              onClose={() => setIsEditingPrice(false)}
+            />
+          ) : (
+            <TripTotals
+              content={content}
+              action={
+                <Button variant="secondary" label={t("common.actions.done")} onPress={onClose} />
+              }
+            />
+          )}
+        </ActionBar>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }

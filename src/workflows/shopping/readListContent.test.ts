@@ -42,6 +42,18 @@ describe("the estimated price of a list item", () => {
     expect(entry?.price).toEqual({ unitPriceCents: 111, storeId: null });
   });
 
+  it("is the price per kg for an item listed in grams", async () => {
+    await recordTestPrice(session, {
+      name: "Ham",
+      storeName: "Market",
+      priceCents: 1890,
+      priceUnit: "kg",
+    });
+    const { listId } = await createTestList(session, [{ name: "Ham", quantity: "200", unit: "g" }]);
+    const [entry] = await readListEntries(session, listId);
+    expect(entry?.price).toEqual({ unitPriceCents: 1890, storeId: marketId });
+  });
+
   it("is missing for litres when the records are per piece", async () => {
     const { listId } = await createTestList(session, [{ name: "Milk", quantity: "2", unit: "l" }]);
     const [entry] = await readListEntries(session, listId);

@@ -1,12 +1,11 @@
 import { LIST_CATEGORIES } from "@data/vocabulary";
 import type { Executor } from "@db/Database";
 import { getListItems } from "@db/repositories/listItemRepository";
-import { getCurrentPrices } from "@db/repositories/priceRepository";
+import { getEstimateRecords } from "@db/repositories/priceRepository";
 import { getProductSummaries, PRODUCT_TABLES } from "@db/repositories/productRepository";
 import { findSubjectRecalls, RECALL_LOOKUP_TABLES } from "@db/repositories/recallLookupRepository";
 import { findShoppingList } from "@db/repositories/shoppingListRepository";
 import type { CalendarDate } from "@domain/date/calendarDate";
-import { getProductKey } from "@domain/prices/productKey";
 import { isEarlierRecall, type MatchKind, type RecallSubject } from "@domain/recalls/recallMatch";
 import { selectItemPrice } from "@domain/shopping/itemPrice";
 import { completeListItem, type ListContent, type ListEntry } from "@domain/shopping/listEntry";
@@ -51,24 +50,23 @@ export async function readListContent(
     (barcode) => products.get(barcode) ?? { barcode, name: null, brand: null },
   );
   const recallKinds = await getOpenRecallKinds(executor, subjects, today);
-  const pricesByProduct = await getCurrentPrices(executor, items.map(getProductKey));
+  const estimateRecords = await getEstimateRecords(executor, list);
 
   const entries = items.map((item): ListEntry => {
     const product = products.get(item.barcode ?? "") ?? null;
-    const currentPrices = pricesByProduct.get(getProductKey(item)) ?? [];
+    const record = estimateRecords.get(item.id);
     return {
       ...completeListItem(item, product),
-      price: selectItemPrice(item, currentPrices, list.storeId),
-      currentPrices,
+      price: selectItemPrice(item, record ? [record] : [], list.storeId),
       product,
       recallKind: recallKinds.get(item.barcode) ?? null,
     };
   });
-  const getCategoryIndex = ({ category }: ListEntry) => LIST_CATEGORIES.indexOf(category);
+  const sortedEntries = sortByName(entries);
   return {
     list,
-    entries: sortByName(entries).sort(
-      (first, second) => getCategoryIndex(first) - getCategoryIndex(second),
+    entries: LIST_CATEGORIES.flatMap((category) =>
+      sortedEntries.filter((entry) => entry.category === category),
     ),
   };
 }

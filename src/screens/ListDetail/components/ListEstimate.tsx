@@ -18,7 +18,7 @@ export function ListEstimate({ entries }: { entries: readonly ListEntry[] }) {
   ];
 
   return (
-    <Text variant="secondary" color="textSecondary" align="center">
+    <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
       {details.filter(Boolean).join(" · ")}
     </Text>
   );

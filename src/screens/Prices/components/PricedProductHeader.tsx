@@ -6,11 +6,13 @@ import type { ProductReference } from "@domain/prices/productKey";
 import type { ProductSummary } from "@domain/product/product";
 import type { PackSize } from "@domain/product/productFacts";
 import { useFormatters } from "@hooks/useFormatters";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 type PricedProductHeaderProps = { product: ProductReference; summary: ProductSummary | null };
 
 export function PricedProductHeader({ product, summary }: PricedProductHeaderProps) {
   const { formatQuantity } = useFormatters();
+  const isCompact = useIsCompactLayout();
 
   function formatPackSize({ amount, unit }: PackSize): string {
     if (amount < 1000) return formatQuantity(amount, unit);
@@ -23,7 +25,7 @@ export function PricedProductHeader({ product, summary }: PricedProductHeaderPro
 
   return (
     <Row gap="md">
-      <PricedProductThumbnail product={product} summary={summary} size={56} />
+      {isCompact ? null : <PricedProductThumbnail product={product} summary={summary} size={56} />}
       <Column isFlexible gap="xxs">
         <Text role="heading" variant="bodyStrong" numberOfLines={3}>
           {product.name}

@@ -15,6 +15,7 @@ import { optionalPriceFieldSchema } from "@domain/input/fieldSchemas";
 import { getPriceUnit } from "@domain/money/money";
 import type { ListEntry } from "@domain/shopping/listEntry";
 import { useUpdateListItemMutation } from "@hooks/listItems";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 
 const itemPriceSchema = z.object({ price: optionalPriceFieldSchema });
@@ -25,6 +26,7 @@ type ItemPriceBarProps = { entry: ListEntry; storeId: string | null; onClose: ()
 export function ItemPriceBar({ entry, storeId, onClose }: ItemPriceBarProps) {
   const { t } = useTranslation();
   const { formatPriceInput, formatPricePrompt } = usePriceFormatters();
+  const isCompact = useIsCompactLayout();
   const { mutate: updateItem } = useUpdateListItemMutation(entry.id);
   const [isEditingItem, setIsEditingItem] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -76,7 +78,16 @@ export function ItemPriceBar({ entry, storeId, onClose }: ItemPriceBarProps) {
             onSubmitEditing={() => void savePrice()}
           />
         </Column>
-        <Button label={t("common.actions.save")} onPress={savePrice} />
+        {isCompact ? (
+          <IconButton
+            variant="primary"
+            icon="check"
+            label={t("common.actions.save")}
+            onPress={savePrice}
+          />
+        ) : (
+          <Button label={t("common.actions.save")} onPress={savePrice} />
+        )}
       </Row>
       {isEditingItem ? <ListItemSheet entry={entry} onClose={onClose} /> : null}
     </>

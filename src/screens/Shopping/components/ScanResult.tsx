@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { Column } from "@components/layout/Flex";
 import { RowGroup } from "@components/layout/RowGroup";
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import { SafetyBanner } from "@components/safety/SafetyBanner";
@@ -25,7 +26,7 @@ export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultPr
 
   if (!barcode) {
     return (
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         {t("lists.scan.hint")}
       </Text>
     );
@@ -35,8 +36,18 @@ export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultPr
   const product = entry?.product;
   const subject = { barcode, name: product?.name ?? null, brand: product?.brand ?? null };
 
+  // Warnings come before the row, and an open recall first, so that a short panel shows them.
   return (
     <>
+      <Column gap="sm" style={entry?.recallKind ? { flexDirection: "column-reverse" } : null}>
+        {product ? (
+          <SafetyBanner
+            verdict={getSafetyVerdict(product.analysis, profile)}
+            hasOpenRecall={entry.recallKind !== null}
+          />
+        ) : null}
+        <ProductRecallNotice subject={subject} />
+      </Column>
       <Text aria-live="polite" variant="secondaryStrong" color="textSecondary">
         {t(`lists.scan.${action ?? "lookingUp"}`)}
       </Text>
@@ -45,13 +56,6 @@ export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultPr
           <ShoppingRow entry={entry} onEditPrice={onEditPrice} />
         </RowGroup>
       ) : null}
-      {product ? (
-        <SafetyBanner
-          verdict={getSafetyVerdict(product.analysis, profile)}
-          hasOpenRecall={entry.recallKind !== null}
-        />
-      ) : null}
-      <ProductRecallNotice subject={subject} />
     </>
   );
 }

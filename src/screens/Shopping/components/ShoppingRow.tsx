@@ -51,6 +51,7 @@ export function ShoppingRow({ entry, onEditPrice }: ShoppingRowProps) {
             variant="large"
             color={isTicked ? "textSecondary" : "text"}
             numberOfLines={3}
+            maxFontSizeMultiplier={1.75}
             style={isTicked && styles.tickedName}
           >
             {name}
@@ -94,7 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   // The price moves under the name when both do not fit on one line.
-  compactTickTarget: { flexBasis: 170 },
+  compactTickTarget: { flexBasis: 170, paddingRight: SPACING.sm },
   tickedName: { textDecorationLine: "line-through" },
   priceTarget: {
     minWidth: 72,

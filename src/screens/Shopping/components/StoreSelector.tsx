@@ -16,6 +16,7 @@ import type { Store } from "@domain/prices/store";
 import type { ShoppingList } from "@domain/shopping/shoppingList";
 import { useSelectListStoreMutation } from "@hooks/shoppingLists";
 import { useStoresQuery } from "@hooks/stores";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 type StoreChoicesProps = { listId: string; stores: Store[]; selectedStore?: Store };
 
@@ -66,6 +67,7 @@ function StoreChoices({ listId, stores, selectedStore }: StoreChoicesProps) {
 export function StoreSelector({ list }: { list: ShoppingList }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
   const { data: stores } = useStoresQuery();
   if (!stores) return null;
@@ -80,7 +82,7 @@ export function StoreSelector({ list }: { list: ShoppingList }) {
         onPress={() => setIsOpen(true)}
         style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
-        {store?.isFavourite ? <Icon name="star" size={20} color="favourite" /> : null}
+        {store?.isFavourite && !isCompact ? <Icon name="star" size={20} color="favourite" /> : null}
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {store?.name ?? prompt}
         </Text>

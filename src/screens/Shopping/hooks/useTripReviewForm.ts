@@ -1,24 +1,30 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
+import { getProductKey } from "@domain/prices/productKey";
 import { findStoreByName, type Store } from "@domain/prices/store";
-import { isPriceCarriedOver, selectItemPrice } from "@domain/shopping/itemPrice";
+import { isPriceCarriedOver, selectItemPrice, type ItemPrice } from "@domain/shopping/itemPrice";
 import type { ListEntry } from "@domain/shopping/listEntry";
 import type { ShoppingList } from "@domain/shopping/shoppingList";
 import { tripReviewSchema, type ReviewedPrice } from "@domain/shopping/tripReviewSchema";
+import { useCurrentPricesQuery } from "@hooks/prices";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 
 export type TripReviewSubject = { list: ShoppingList; entries: ListEntry[]; stores: Store[] };
 
 export function useTripReviewForm({ list, entries, stores }: TripReviewSubject) {
   const { formatPriceInput } = usePriceFormatters();
+  const { data: currentPrices } = useCurrentPricesQuery(entries.map(getProductKey));
   const findStoreName = (storeId: string | null) => stores.find(({ id }) => id === storeId)?.name;
 
-  function suggestPrice(entry: ListEntry, storeId: string | null): ReviewedPrice {
-    const price = selectItemPrice(entry, entry.currentPrices, storeId);
+  function suggestPrice(
+    itemId: string,
+    price: ItemPrice | null,
+    storeId: string | null,
+  ): ReviewedPrice {
     const isCarriedOver = price !== null && isPriceCarriedOver(price, storeId);
     return {
-      itemId: entry.id,
+      itemId,
       text: formatPriceInput(price?.unitPriceCents),
       originStoreName: isCarriedOver ? (findStoreName(price.storeId) ?? null) : null,
       isConfirmed: false,
@@ -31,7 +37,7 @@ export function useTripReviewForm({ list, entries, stores }: TripReviewSubject) 
     defaultValues: {
       recordsPrices: true,
       storeName: findStoreName(list.storeId) ?? "",
-      prices: entries.map((entry) => suggestPrice(entry, list.storeId)),
+      prices: entries.map(({ id, price }) => suggestPrice(id, price, list.storeId)),
       addsToStock: true,
       stockItemIds: entries.map(({ id }) => id),
     },
@@ -44,7 +50,9 @@ export function useTripReviewForm({ list, entries, stores }: TripReviewSubject) 
     clearErrors("storeName");
     for (const [index, entry] of entries.entries()) {
       if (getValues(`prices.${index}.isTyped`)) continue;
-      setValue(`prices.${index}`, suggestPrice(entry, storeId));
+      const records = currentPrices?.get(getProductKey(entry));
+      const price = records ? selectItemPrice(entry, records, storeId) : entry.price;
+      setValue(`prices.${index}`, suggestPrice(entry.id, price, storeId));
     }
   }
 
