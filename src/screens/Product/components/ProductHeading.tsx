@@ -7,6 +7,7 @@ import type { Product } from "@domain/product/product";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 const LONG_NAME_LENGTH = 48;
+const NO_BREAK_SPACE = "\u00A0";
 
 /** Its height is capped, so that the verdict under it is always in view. */
 export function ProductHeading({ product }: { product: Product }) {
@@ -14,7 +15,7 @@ export function ProductHeading({ product }: { product: Product }) {
   const isCompact = useIsCompactLayout();
   const { barcode, brand, category, facts, foodId } = product;
   const name = product.name ?? t("product.unnamed");
-  const details = [brand, facts?.quantityText?.replace(/(\d) /g, "$1\u00A0")]
+  const details = [brand, facts?.quantityText?.replaceAll(" ", NO_BREAK_SPACE)]
     .filter(Boolean)
     .join(" · ");
 
