@@ -1,7 +1,8 @@
 import type { PreviewApp } from "../harness/PreviewApp";
 import type { Scenarios } from "../harness/Scenario";
 
-const STOCK_READ_SOURCE = "stock_items";
+/** Matches the SQL of the review and of the summary. */
+const STOCK_READ_SOURCE = "due_date <=|FROM months";
 
 function pressButton({ page }: PreviewApp, name: string) {
   return page.getByRole("button", { name, exact: true }).click();
@@ -59,6 +60,8 @@ export const scenarios: Scenarios = {
     await app.seed();
     await app.navigate("WasteSummary");
     await capture("summary");
+    await app.page.getByText(app.t("upkeep.waste.chartCaption")).scrollIntoViewIfNeeded();
+    await capture("chart");
     await app.page.getByText(app.t("upkeep.waste.tip")).scrollIntoViewIfNeeded();
     await capture("most discarded");
   },

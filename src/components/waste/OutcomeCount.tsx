@@ -1,6 +1,7 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { RADII, SPACING, TONES, type Tone } from "@constants/theme";
+import { RADII, SPACING, TONES } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useFormatters } from "@hooks/useFormatters";
 
@@ -9,14 +10,18 @@ import { Text } from "../typography/Text";
 
 const MIN_WIDTH = 104;
 
-type OutcomeCountProps = { count: number; label: string; tone: Tone };
+const OUTCOME_TONES = { consumed: "primary", discarded: "accent", kept: "neutral" } as const;
+
+type OutcomeCountProps = { outcome: keyof typeof OUTCOME_TONES; count: number };
 
 /** A tinted figure, such as "12 Used". Several share a wrapping `Row` equally. */
-export function OutcomeCount({ count, label, tone }: OutcomeCountProps) {
+export function OutcomeCount({ outcome, count }: OutcomeCountProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { formatNumber } = useFormatters();
-  const { foreground, background } = TONES[tone];
+  const { foreground, background } = TONES[OUTCOME_TONES[outcome]];
+  const label = t(`upkeep.outcomes.${outcome}`, { count });
   return (
     <Column
       accessible

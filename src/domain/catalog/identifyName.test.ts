@@ -36,6 +36,7 @@ describe("identifyName", () => {
     ["Président camembert", "fr", "camembert"],
     ["filets de saumon", "fr", "salmon"],
     ["jambon sans nitrite", "fr", "ham"],
+    ["glace parfum vanille", "fr", "ice_cream"],
   ])("looks past the descriptors in %s", (name, language, foodId) => {
     expect(identifyName(name, language).foodId).toBe(foodId);
   });
@@ -101,6 +102,10 @@ describe("identifyName", () => {
       category: "frozen",
       location: "freezer",
     });
+  });
+
+  it("reads the feminine of a French adjective", () => {
+    expect(identifyName("pizzas surgelées", "fr").location).toBe("freezer");
   });
 
   it("applies a form in a complement to the complement only", () => {

@@ -1,4 +1,5 @@
 import type { FoodForm } from "@data/catalog/foodDefinition";
+import type { FoodId } from "@data/catalog/foods";
 import type { Language } from "@data/vocabulary";
 
 import { isEdible, isKindOf } from "./food";
@@ -18,6 +19,17 @@ export type ParsedName = {
 /** The first clause holds the head noun: "Greek yogurt, mandarin". */
 const CLAUSE_SEPARATOR = /[,(:]| [-–] /;
 
+/** Foods that lend their name to toiletries and cleaning products. */
+const COSMETIC_BASE_IDS: FoodId[] = [
+  "milk",
+  "cream",
+  "butter",
+  "vegetable_oil",
+  "water",
+  "salt",
+  "vinegar",
+];
+
 function isNoun(token: Token): token is Noun {
   return token.kind === "noun";
 }
@@ -34,11 +46,19 @@ function orderHeadFirst(tokens: Token[], language: Language): Token[] {
   return [...tokens.slice(0, end).reverse(), ...tokens.slice(end)];
 }
 
+/** "Lait pour le corps" and "poulet pour chat" are not food, but "saumon avec peau" is. */
+function isNonFoodUse(head: Noun, word: Noun): boolean {
+  if (word.food || isEdible(word.storage)) return false;
+  if (word.storage.category === "other") return true;
+  return head.food
+    ? COSMETIC_BASE_IDS.includes(head.food.id)
+    : ["dairy", "grocery"].includes(head.storage.category);
+}
+
 function selectHead(nouns: Noun[]): Noun | undefined {
   const [first] = nouns;
   if (!first || !isEdible(first.storage)) return first;
-  // "Lait pour le corps" is not milk, wherever "corps" stands.
-  const nonFoodWord = nouns.find((noun) => !noun.food && !isEdible(noun.storage));
+  const nonFoodWord = nouns.find((noun) => isNonFoodUse(first, noun));
   // "Fromage comté" is Comté.
   const specificNoun = nouns.findLast((noun) => isKindOf(noun.food, first.food));
   return nonFoodWord ?? specificNoun ?? first;

@@ -19,11 +19,11 @@ function removeSuffix(word: string, letter: string): string {
 
 /**
  * Gives the singular and plural of a folded word the same key in all three languages:
- * berry and berries, chou and choux, nuez and nueces.
+ * berry and berries, chou and choux, nuez and nueces. Surgelé and surgelée share one too.
  */
 export function stemWord(word: string): string {
   const singular = word.endsWith("ss") ? word : removeSuffix(removeSuffix(word, "s"), "x");
-  const stem = removeSuffix(singular, "e");
+  const stem = removeSuffix(removeSuffix(singular, "e"), "e");
   if (stem.endsWith("y")) return `${stem.slice(0, -1)}i`;
   return stem.endsWith("z") ? `${stem.slice(0, -1)}c` : stem;
 }

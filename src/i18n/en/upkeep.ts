@@ -8,6 +8,14 @@ export const upkeep = {
     prompt: "Type a food, such as “yogurt” or “leeks”.",
     noMatch: "No food has that name. Try a more general word.",
   },
+  outcomes: {
+    consumed_one: "Used",
+    consumed_other: "Used",
+    discarded_one: "Thrown away",
+    discarded_other: "Thrown away",
+    kept_one: "Still here",
+    kept_other: "Still here",
+  },
   review: {
     title: "Past their date",
     progress: "{{position}} of {{total}}",

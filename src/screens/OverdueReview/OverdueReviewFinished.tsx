@@ -31,21 +31,9 @@ export function OverdueReviewFinished({ decisions }: { decisions: ReviewDecision
         message={t("upkeep.review.finishedMessage")}
       >
         <Row isWrapping align="stretch" gap="sm" style={{ marginBottom: SPACING.lg }}>
-          <OutcomeCount
-            count={countAnswers("consumed")}
-            label={t("stock.actions.consume")}
-            tone="primary"
-          />
-          <OutcomeCount
-            count={countAnswers("discarded")}
-            label={t("stock.actions.discard")}
-            tone="accent"
-          />
-          <OutcomeCount
-            count={countAnswers("kept")}
-            label={t("upkeep.review.stillHere")}
-            tone="neutral"
-          />
+          <OutcomeCount outcome="consumed" count={countAnswers("consumed")} />
+          <OutcomeCount outcome="discarded" count={countAnswers("discarded")} />
+          <OutcomeCount outcome="kept" count={countAnswers("kept")} />
         </Row>
         <Button label={t("common.actions.done")} onPress={() => navigation.goBack()} />
         <Button

@@ -27,7 +27,7 @@ export const HARD_CHEESES = {
   grated_cheese: {
     ...DAIRY,
     en: "Grated cheese, shredded cheese",
-    fr: "Fromage râpé, râpé",
+    fr: "Fromage râpé, emmental râpé, gruyère râpé",
     es: "Queso rallado",
     tags: "grated-cheese",
     days: [21, 5, 90],

@@ -132,7 +132,7 @@ export const TOILETRIES = {
     ...HYGIENE,
     en: "Make-up, makeup, mascara, lipstick, nail polish",
     fr: "Maquillage, mascara, rouge à lèvres, vernis, fond de teint",
-    es: "Maquillaje, rímel, pintalabios, esmalte de uñas",
+    es: "Maquillaje, rímel, barra de labios, pintalabios, esmalte de uñas",
     tags: "makeup",
     illustration: "lipstick",
   },

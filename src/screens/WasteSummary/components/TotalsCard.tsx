@@ -33,16 +33,8 @@ export function TotalsCard({ totals, consumedRatio }: TotalsCardProps) {
         </Column>
       </Row>
       <Row isWrapping align="stretch" gap="sm">
-        <OutcomeCount
-          count={totals.consumedCount}
-          label={t("stock.actions.consume")}
-          tone="primary"
-        />
-        <OutcomeCount
-          count={totals.discardedCount}
-          label={t("stock.actions.discard")}
-          tone="accent"
-        />
+        <OutcomeCount outcome="consumed" count={totals.consumedCount} />
+        <OutcomeCount outcome="discarded" count={totals.discardedCount} />
       </Row>
     </Card>
   );
