@@ -4,6 +4,7 @@ import { closeSession, openSession } from "@workflows/session";
 
 import { createDeviceServices } from "./createDeviceServices";
 
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
