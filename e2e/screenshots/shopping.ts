@@ -86,7 +86,10 @@ export const scenarios: Scenarios = {
     await pressButton(app, t("prices.stores.change", { name: "Marché Bleu" }));
     await capture("Store selector");
     await closeSheet(app);
-    await page.getByText(t("lists.shopping.addPrice")).first().click();
+    await page
+      .getByLabel(t("lists.shopping.addPriceFor", { name: "" }))
+      .first()
+      .click();
     await capture("Price entry");
     await pressButton(app, t("common.actions.cancel"));
     await page.getByRole("checkbox", { checked: false }).first().click();

@@ -103,6 +103,8 @@ export function QuickAddBar({ listId, autoFocus, leading, onAdded }: QuickAddBar
             maxFontSizeMultiplier={1.5}
             returnKeyType="done"
             submitBehavior="submit"
+            // react-native-web knows only the older prop.
+            blurOnSubmit={false}
             onChangeText={(newText) => {
               setText(newText);
               setError(undefined);

@@ -69,6 +69,7 @@ export const lists = {
     total: "Total {{total}}",
     listEstimate: "Whole list about {{total}}",
     addPrice: "Add price",
+    addPriceShort: "Price",
     addPriceFor: "Add price: {{name}}",
     changePriceFor: "{{total}}, change price: {{name}}",
     finish: "Finish",

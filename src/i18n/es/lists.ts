@@ -73,6 +73,7 @@ export const lists: Translation<typeof source> = {
     total: "Total {{total}}",
     listEstimate: "Lista entera: unos {{total}}",
     addPrice: "Poner precio",
+    addPriceShort: "Precio",
     addPriceFor: "Poner precio: {{name}}",
     changePriceFor: "{{total}}, cambiar precio: {{name}}",
     finish: "Terminar",

@@ -73,6 +73,7 @@ export const lists: Translation<typeof source> = {
     total: "Total {{total}}",
     listEstimate: "Liste entière : environ {{total}}",
     addPrice: "Saisir le prix",
+    addPriceShort: "Prix",
     addPriceFor: "Saisir le prix : {{name}}",
     changePriceFor: "{{total}}, modifier le prix : {{name}}",
     finish: "Terminer",

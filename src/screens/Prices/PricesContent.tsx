@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { SegmentedControl } from "@components/forms/SegmentedControl";
 import { Column } from "@components/layout/Flex";
@@ -23,6 +25,8 @@ type PricesContentProps = {
 
 export function PricesContent({ header, prices, onCorrect }: PricesContentProps) {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<PriceRecord>>(null);
   const [selectedUnit, setSelectedUnit] = useState<PriceUnit>();
   const [selectedStoreId, setSelectedStoreId] = useState<string>();
 
@@ -34,6 +38,12 @@ export function PricesContent({ header, prices, onCorrect }: PricesContentProps)
   const highlightedStoreId = currentPrices.find(
     ({ storeId }) => storeId === selectedStoreId,
   )?.storeId;
+
+  // With many stores, the chart is out of view when one of the last rows is tapped.
+  function highlightStore(storeId: string | undefined) {
+    setSelectedStoreId(storeId);
+    if (storeId) listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }
 
   const overview = (
     <>
@@ -56,7 +66,7 @@ export function PricesContent({ header, prices, onCorrect }: PricesContentProps)
           currentPrices={currentPrices}
           packSize={prices.summary?.packSize ?? null}
           highlightedStoreId={highlightedStoreId}
-          onHighlight={setSelectedStoreId}
+          onHighlight={highlightStore}
         />
       </Column>
       <GroupLabel title={t("prices.history")} />
@@ -65,6 +75,7 @@ export function PricesContent({ header, prices, onCorrect }: PricesContentProps)
 
   return (
     <VirtualList
+      ref={listRef}
       data={records}
       keyExtractor={(record) => record.id}
       ListHeaderComponent={overview}

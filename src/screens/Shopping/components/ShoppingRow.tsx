@@ -76,7 +76,10 @@ export function ShoppingRow({ entry, onEditPrice }: ShoppingRowProps) {
             {lineTotal}
           </Text>
         ) : (
-          <Badge label={t("lists.shopping.addPrice")} />
+          <Badge
+            icon={isCompact ? "plus" : undefined}
+            label={t(isCompact ? "lists.shopping.addPriceShort" : "lists.shopping.addPrice")}
+          />
         )}
       </Touchable>
     </Row>
@@ -95,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   // The price moves under the name when both do not fit on one line.
-  compactTickTarget: { flexBasis: 170, paddingRight: SPACING.sm },
+  compactTickTarget: { flexBasis: 180, paddingRight: SPACING.sm },
   tickedName: { textDecorationLine: "line-through" },
   priceTarget: {
     minWidth: 72,
