@@ -16,6 +16,8 @@ import { useStockItemDetails } from "./useStockItemDetails";
 import { ListRow } from "../layout/ListRow";
 import { ProductThumbnail } from "../product/ProductThumbnail";
 
+const SKIPS_LIST_LAYOUT = true;
+
 type StockRowProps = {
   entry: StockEntry;
   showsLocation: boolean;
@@ -33,7 +35,11 @@ function StockRowContent({ entry, showsLocation, actions, onPress }: StockRowPro
     : (["consume", "discard"] as const);
 
   return (
-    <StockSwipeable item={item} actions={actions} onSwipingChange={setIsSwiping}>
+    <StockSwipeable
+      item={item}
+      actions={actions}
+      onSwipingChange={(value) => setIsSwiping(value, SKIPS_LIST_LAYOUT)}
+    >
       <ListRow
         title={item.name}
         subtitle={details}
