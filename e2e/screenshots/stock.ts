@@ -29,7 +29,7 @@ export const scenarios: Scenarios = {
     await capture("pantry");
     await selectOption(app, app.t("common.locations.freezer"));
     await app.waitForIdle();
-    await getRow(app, "Raspberries").scrollIntoViewIfNeeded();
+    await getRow(app, "Raspberries").evaluate((row) => row.scrollIntoView());
     await app.swipe(getRow(app, "Raspberries"), 180);
     await app.page.getByRole("button", { name: app.t("common.actions.undo") }).waitFor();
     await capture("freezer, after a swipe");

@@ -5,6 +5,8 @@ import type { StockItem } from "@domain/stock/stockItem";
 import { useFormatters } from "@hooks/useFormatters";
 import { useToday } from "@hooks/useToday";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** A row's second line: "4 · use by 12 Jan", or with `showsLocation` "Fridge · 4 · opened". */
 export function useStockItemDetails(item: StockItem, showsLocation: boolean): string {
   const { t } = useTranslation();
@@ -14,10 +16,11 @@ export function useStockItemDetails(item: StockItem, showsLocation: boolean): st
   function describeDueDate(): string | null {
     const dueDate = getDueDate(item);
     if (dueDate === null) return null;
-    const date = formatDate(dueDate, today);
+    const shortDate = formatDate(dueDate, today);
+    const date = shortDate.replaceAll(" ", NO_BREAK_SPACE);
     if (dueDate === item.useWithinDate) return t("stock.row.useWithin", { date });
     if (item.isDateEstimated) return t("stock.row.estimated", { date });
-    const isDateInBadge = formatRelativeDay(dueDate, today) === date;
+    const isDateInBadge = formatRelativeDay(dueDate, today) === shortDate;
     const dateType = t(`stock.row.${item.dateType}`);
     return isDateInBadge ? dateType : `${dateType} ${date}`;
   }

@@ -1,5 +1,6 @@
 export const stock = {
   location: "Location",
+  scan: "Scan",
   addItem: "Add an item",
   addWithoutBarcode: "Add without a barcode",
   sections: {
@@ -95,7 +96,7 @@ export const stock = {
       freezer: "{{count}} already in the freezer",
       pantry: "{{count}} already in the pantry",
     },
-    namePlaceholder: "Carrots, leftover soup…",
+    namePlaceholder: "Carrots, soup…",
     suggestions: "Suggestions",
     opened: "Opened",
     thawed: "Thawed",

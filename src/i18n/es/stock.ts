@@ -3,12 +3,13 @@ import type { Translation } from "../Translation";
 
 export const stock: Translation<typeof source> = {
   location: "Ubicación",
+  scan: "Escanear",
   addItem: "Añadir un producto",
   addWithoutBarcode: "Añadir sin código de barras",
   sections: {
     expired: "Fecha pasada",
     soon: "Usar pronto",
-    fresh: "Aún hay tiempo",
+    fresh: "Sin prisa",
     undated: "Sin fecha",
   },
   empty: {
@@ -98,7 +99,7 @@ export const stock: Translation<typeof source> = {
       freezer: "Ya hay {{count}} en el congelador",
       pantry: "Ya hay {{count}} en la despensa",
     },
-    namePlaceholder: "Zanahorias, sobras de sopa…",
+    namePlaceholder: "Pan, sopa…",
     suggestions: "Sugerencias",
     opened: "Abierto",
     thawed: "Descongelado",

@@ -3,12 +3,13 @@ import type { Translation } from "../Translation";
 
 export const stock: Translation<typeof source> = {
   location: "Emplacement",
+  scan: "Scanner",
   addItem: "Ajouter un produit",
   addWithoutBarcode: "Ajouter sans code-barres",
   sections: {
     expired: "Date dépassée",
     soon: "À consommer bientôt",
-    fresh: "Encore le temps",
+    fresh: "Rien ne presse",
     undated: "Sans date",
   },
   empty: {
@@ -98,7 +99,7 @@ export const stock: Translation<typeof source> = {
       freezer: "Déjà {{count}} au congélateur",
       pantry: "Déjà {{count}} au placard",
     },
-    namePlaceholder: "Carottes, reste de soupe…",
+    namePlaceholder: "Carottes, soupe…",
     suggestions: "Suggestions",
     opened: "Entamé",
     thawed: "Décongelé",

@@ -1,12 +1,10 @@
-import { useTranslation } from "react-i18next";
-
 import { AdSlot } from "@components/ads/AdSlot";
-import { FloatingAction } from "@components/buttons/FloatingAction";
 import { Row } from "@components/layout/Flex";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { ToBuyTile } from "@components/lists/ToBuyTile";
 import { RecallAlertCard } from "@components/recalls/RecallAlertCard";
 import { TopRecipeCard } from "@components/recipes/TopRecipeCard";
+import { ScanAction } from "@components/stock/ScanAction";
 import { WasteTile } from "@components/waste/WasteTile";
 import { useRecallBadgeCount } from "@hooks/useRecallBadgeCount";
 import type { HomeSummary } from "@workflows/stock/readHomeSummary";
@@ -14,8 +12,7 @@ import type { HomeSummary } from "@workflows/stock/readHomeSummary";
 import { ConflictCard } from "./components/ConflictCard";
 import { UseFirstSection } from "./components/UseFirstSection";
 
-export function HomeContent({ summary, onScan }: { summary: HomeSummary; onScan: () => void }) {
-  const { t } = useTranslation();
+export function HomeContent({ summary }: { summary: HomeSummary }) {
   const hasWarning = useRecallBadgeCount() > 0 || summary.conflicts.length > 0;
   return (
     <>
@@ -30,7 +27,7 @@ export function HomeContent({ summary, onScan }: { summary: HomeSummary; onScan:
         </Row>
         {hasWarning ? null : <AdSlot />}
       </ScrollContent>
-      <FloatingAction icon="barcode-scan" label={t("common.actions.scan")} onPress={onScan} />
+      <ScanAction />
     </>
   );
 }

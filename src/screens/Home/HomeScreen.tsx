@@ -34,7 +34,6 @@ export function HomeScreen() {
   const today = useToday();
   const query = useHomeSummaryQuery();
   const [isAdding, setIsAdding] = useState(false);
-  const openScanner = () => navigation.navigate("Scanner");
 
   const header = (
     <TabHeader
@@ -59,10 +58,13 @@ export function HomeScreen() {
         .with({ status: "pending" }, () => <ListSkeleton rowCount={3} />)
         .with({ status: "error" }, ({ refetch }) => <ErrorState onRetry={refetch} />)
         .with({ data: { hasHistory: false } }, () => (
-          <HomeWelcome onScan={openScanner} onAdd={() => setIsAdding(true)} />
+          <HomeWelcome
+            onScan={() => navigation.navigate("Scanner")}
+            onAdd={() => setIsAdding(true)}
+          />
         ))
         .otherwise(({ data }) => (
-          <HomeContent summary={data} onScan={openScanner} />
+          <HomeContent summary={data} />
         ))}
       <StockItemSheet
         target={isAdding ? { kind: "add" } : null}

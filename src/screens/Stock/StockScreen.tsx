@@ -1,13 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FloatingAction } from "@components/buttons/FloatingAction";
 import { IconButton } from "@components/buttons/IconButton";
 import { OfflineChip } from "@components/feedback/OfflineChip";
 import { Screen } from "@components/layout/Screen";
 import { TabHeader } from "@components/layout/TabHeader";
 import type { StockEditorTarget } from "@components/stock/editor/StockEditorTarget";
+import { ScanAction } from "@components/stock/ScanAction";
 import { StockItemSheet } from "@components/stock/StockItemSheet";
 import { useAppSelector } from "@redux/store";
 
@@ -16,7 +15,6 @@ import { StockSearch } from "./components/StockSearch";
 
 export function StockScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const location = useAppSelector((state) => state.stockView.location);
   const [isSearching, setIsSearching] = useState(false);
   const [editorTarget, setEditorTarget] = useState<StockEditorTarget | null>(null);
@@ -50,11 +48,7 @@ export function StockScreen() {
             location={location}
             onAdd={() => setEditorTarget({ kind: "add", location })}
           />
-          <FloatingAction
-            icon="barcode-scan"
-            label={t("common.actions.scan")}
-            onPress={() => navigation.navigate("Scanner")}
-          />
+          <ScanAction />
         </>
       )}
       <StockItemSheet target={editorTarget} onClose={() => setEditorTarget(null)} />

@@ -11,7 +11,7 @@ import { RowGroup } from "../../layout/RowGroup";
 
 export function AmountFields({ form: { control, draft, applyChoices } }: { form: StockForm }) {
   const { t } = useTranslation();
-  const { formatWeekdayDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const { field: quantity, fieldState } = useController({ control, name: "quantity" });
   const { field: unit } = useController({ control, name: "unit" });
@@ -29,8 +29,7 @@ export function AmountFields({ form: { control, draft, applyChoices } }: { form:
       <SwitchRow
         label={t("stock.editor.opened")}
         description={
-          openedLimit &&
-          t("stock.editor.useWithin", { date: formatWeekdayDate(openedLimit, today) })
+          openedLimit && t("stock.editor.useWithin", { date: formatDate(openedLimit, today) })
         }
         value={draft.openedDate !== null}
         onChange={(isOpened) => applyChoices({ isOpened })}

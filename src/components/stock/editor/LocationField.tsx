@@ -34,7 +34,7 @@ function FreezerOffer({ form: { draft, baseDraft, applyChoices } }: { form: Stoc
 
 function ThawNotice({ form: { draft } }: { form: StockForm }) {
   const { t } = useTranslation();
-  const { formatWeekdayDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const dueDate = getDueDate(draft);
   if (draft.thawedDate === null || dueDate === null) return null;
@@ -43,7 +43,7 @@ function ThawNotice({ form: { draft } }: { form: StockForm }) {
       tone="warning"
       icon="snowflake-melt"
       title={t("stock.editor.thawed")}
-      message={t("stock.editor.useWithin", { date: formatWeekdayDate(dueDate, today) })}
+      message={t("stock.editor.useWithin", { date: formatDate(dueDate, today) })}
     />
   );
 }
