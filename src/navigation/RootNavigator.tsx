@@ -22,6 +22,9 @@ import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which competes with swiping a stock row to consume it.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { hasCompletedFirstRun } = useProfile();
 
@@ -35,14 +38,14 @@ export function RootNavigator() {
           <Stack.Screen name="OverdueReview" component={OverdueReviewScreen} />
           <Stack.Screen name="PriceIndex" component={PriceIndexScreen} />
           <Stack.Screen name="Prices" component={PricesScreen} />
-          <Stack.Screen name="Product" component={ProductScreen} />
+          <Stack.Screen name="Product" component={ProductScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="RecallDetail" component={RecallDetailScreen} />
           <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} />
           <Stack.Screen name="Shopping" component={ShoppingScreen} />
           <Stack.Screen name="StockCheck" component={StockCheckScreen} />
           <Stack.Screen name="Stores" component={StoresScreen} />
-          <Stack.Screen name="UseFirst" component={UseFirstScreen} />
+          <Stack.Screen name="UseFirst" component={UseFirstScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="WasteSummary" component={WasteSummaryScreen} />
         </>
       ) : (

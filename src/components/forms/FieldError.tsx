@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { VALIDATION_CODES } from "@domain/input/fieldSchemas";
 
-import { Text } from "../typography/Text";
+import { LiveText } from "../typography/LiveText";
 
 /** `error` is a `ValidationCode` from a field schema, or text that is already translated. */
 export function FieldError({ error }: { error?: string }) {
@@ -10,8 +10,8 @@ export function FieldError({ error }: { error?: string }) {
   if (!error) return null;
   const code = VALIDATION_CODES.find((validationCode) => validationCode === error);
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+    <LiveText role="alert" variant="secondary" color="danger">
       {code ? t(`validation.${code}`) : error}
-    </Text>
+    </LiveText>
   );
 }

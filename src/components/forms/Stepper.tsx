@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { IconButton } from "../buttons/IconButton";
 import { Row } from "../layout/Flex";
-import { Text } from "../typography/Text";
+import { LiveText } from "../typography/LiveText";
 
 type StepperFrameProps = {
   label: string;
@@ -61,9 +61,9 @@ export function Stepper({ label, value, minimum, maximum, onChange }: StepperPro
       canIncrease={value < maximum}
       onStep={(direction) => onChange(value + direction)}
     >
-      <Text aria-live="polite" variant="section" align="center" isTabular style={styles.value}>
+      <LiveText variant="section" align="center" isTabular style={styles.value}>
         {value}
-      </Text>
+      </LiveText>
     </StepperFrame>
   );
 }

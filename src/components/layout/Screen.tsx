@@ -7,12 +7,14 @@ import { useTheme } from "@contexts/ThemeContext";
 
 import { ActionBar } from "./ActionBar";
 import { Column } from "./Flex";
+import { BodyInsetContext } from "./useScrollEndPadding";
 import { useSnackbarOffset } from "../feedback/useSnackbarOffset";
 
 const TAB_BAR_AND_FLOATING_ACTION_HEIGHT = 128;
 
 type ScreenProps = {
   header?: ReactNode;
+  /** Without a `footer`, it extends under the home indicator: end it with a scrolling body. */
   children: ReactNode;
   /** The main actions, on a bar that stays above the home indicator and the keyboard. */
   footer?: ReactNode;
@@ -36,8 +38,8 @@ export function Screen({ header, children, footer }: ScreenProps) {
       style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}
     >
       {header}
-      <Column isFlexible style={{ marginBottom: footer ? 0 : bottomInset }}>
-        {children}
+      <Column isFlexible>
+        <BodyInsetContext value={footer ? 0 : bottomInset}>{children}</BodyInsetContext>
       </Column>
       {footer ? (
         <ActionBar bottomInset={bottomInset} onHeightChange={setFooterHeight}>

@@ -1,22 +1,20 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SPACING, type SpacingName } from "@constants/theme";
 
-import { FLOATING_ACTION_CLEARANCE } from "../buttons/FloatingAction";
+import { FormScrollView } from "./FormScrollView";
+import { useScrollEndPadding } from "./useScrollEndPadding";
 
 type ScrollContentProps = { children: ReactNode; gap?: SpacingName; hasFloatingAction?: boolean };
 
 /** A screen's scrolling body, with the page margins. Long lists use `VirtualList`. */
 export function ScrollContent({ children, gap = "md", hasFloatingAction }: ScrollContentProps) {
-  const paddingBottom = hasFloatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl;
+  const paddingBottom = useScrollEndPadding(hasFloatingAction);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap: SPACING[gap], paddingBottom }]}
-    >
+    <FormScrollView contentContainerStyle={[styles.content, { gap: SPACING[gap], paddingBottom }]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 import { createRequiredContext } from "@contexts/createRequiredContext";
 import { registerSheet, unregisterSheet } from "@redux/overlaySlice";
@@ -31,6 +32,9 @@ export function Sheet({ children, onClose = ignoreClose }: SheetProps) {
     dispatch(registerSheet());
     return () => void dispatch(unregisterSheet());
   }, [dispatch]);
+
+  // An input under the sheet would keep the keyboard. This runs before `children` can take focus.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => navigation?.addListener("blur", () => onClose()), [navigation, onClose]);
 

@@ -1,20 +1,20 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, TextInput, type View } from "react-native";
+import { Keyboard, StyleSheet, type Text as NativeText } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { SPACING } from "@constants/theme";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 import { Column, Row } from "./Flex";
+import { focusAccessibilityElement } from "./focusAccessibilityElement";
+import { FormScrollView } from "./FormScrollView";
 import { useCloseSheet } from "./Sheet";
 import { SheetFrame } from "./SheetFrame";
-import { Button } from "../buttons/Button";
-import { ButtonRow } from "../buttons/ButtonRow";
 import { IconButton } from "../buttons/IconButton";
+import { DiscardButtons } from "../feedback/DiscardButtons";
+import { LiveText } from "../typography/LiveText";
 import { Text } from "../typography/Text";
-
-/** Leaves room for a field's label above the focused input. */
-const FOCUSED_INPUT_MARGIN = 40;
 
 type SheetContentProps = {
   title: string;
@@ -44,8 +44,7 @@ export function SheetContent({
   const closeSheet = useCloseSheet();
   const isCompact = useIsCompactLayout();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const bodyRef = useRef<View>(null);
+  const titleRef = useRef<NativeText>(null);
 
   function requestClose() {
     if (isLocked) return;
@@ -54,30 +53,18 @@ export function SheetContent({
     else closeSheet();
   }
 
-  // The keyboard shrinks the body, which can leave the focused input outside it.
-  function scrollToFocusedInput() {
-    if (!Keyboard.isVisible() || !bodyRef.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_INPUT_MARGIN) }),
-    );
+  // A screen reader would stay on the control that opened the sheet, unless an input took focus.
+  function focusTitle() {
+    if (titleRef.current && !KeyboardController.isVisible())
+      focusAccessibilityElement(titleRef.current);
   }
 
   const closeConfirmation = (
     <>
-      <Text role="alert" variant="bodyStrong" align="center">
+      <LiveText role="alert" variant="bodyStrong" align="center">
         {t("common.unsavedChanges.title")}
-      </Text>
-      <ButtonRow>
-        <Button
-          variant="dangerSecondary"
-          label={t("common.unsavedChanges.discard")}
-          onPress={closeSheet}
-        />
-        <Button
-          label={t("common.unsavedChanges.keepEditing")}
-          onPress={() => setIsConfirmingClose(false)}
-        />
-      </ButtonRow>
+      </LiveText>
+      <DiscardButtons onDiscard={closeSheet} onKeepEditing={() => setIsConfirmingClose(false)} />
     </>
   );
 
@@ -86,11 +73,18 @@ export function SheetContent({
       label={title}
       canDragToClose={!hasUnsavedChanges && !isLocked}
       onRequestClose={requestClose}
+      onOpen={focusTitle}
     >
       <Row gap="md" style={styles.header}>
         {isCompact ? null : leading}
         <Column isFlexible>
-          <Text role="heading" variant="section" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="section"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
           {subtitle ? (
@@ -103,16 +97,9 @@ export function SheetContent({
           <IconButton icon="close" label={t("common.actions.close")} onPress={requestClose} />
         )}
       </Row>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedInput}
-        style={styles.scrollView}
-      >
-        <Column ref={bodyRef} collapsable={false} gap="md" style={styles.body}>
-          {children}
-        </Column>
-      </ScrollView>
+      <FormScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
+        {children}
+      </FormScrollView>
       {footer || isConfirmingClose ? (
         <Column gap="sm" style={styles.footer}>
           {isConfirmingClose ? closeConfirmation : footer}
@@ -125,6 +112,6 @@ export function SheetContent({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   scrollView: { flexGrow: 0 },
-  body: { paddingHorizontal: SPACING.lg },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

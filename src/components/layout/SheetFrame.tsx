@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useHardwareBack } from "@hooks/useHardwareBack";
+
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const HANDLE_HEIGHT = 24;
 const FADE_DURATION_MS = 160;
@@ -27,14 +28,22 @@ type SheetFrameProps = {
   canDragToClose: boolean;
   /** Called for a drag down, a tap on the backdrop, Android's back button and VoiceOver's escape. */
   onRequestClose: () => void;
+  /** Called once the sheet has slid into view. */
+  onOpen: () => void;
 };
 
 /** The backdrop and the sliding surface, which fits its content and stays above the keyboard. */
-export function SheetFrame({ label, children, canDragToClose, onRequestClose }: SheetFrameProps) {
+export function SheetFrame({
+  label,
+  children,
+  canDragToClose,
+  onRequestClose,
+  onOpen,
+}: SheetFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   useHardwareBack(onRequestClose);
 
   const contentStyle = {
@@ -69,6 +78,7 @@ export function SheetFrame({ label, children, canDragToClose, onRequestClose }: 
         enableContentPanningGesture={false}
         enableOverDrag={false}
         enablePanDownToClose={canDragToClose}
+        onChange={(index) => index === 0 && onOpen()}
         onClose={onRequestClose}
         style={[styles.surface, { backgroundColor: colors.background }]}
       >

@@ -3,7 +3,7 @@ import type { Ref } from "react";
 
 import { SPACING } from "@constants/theme";
 
-import { FLOATING_ACTION_CLEARANCE } from "../buttons/FloatingAction";
+import { useScrollEndPadding } from "./useScrollEndPadding";
 
 type VirtualListProps<Item> = FlashListProps<Item> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -12,7 +12,7 @@ type VirtualListProps<Item> = FlashListProps<Item> & {
 
 /** A recycling list with the page margins. */
 export function VirtualList<Item>({ hasFloatingAction, ...props }: VirtualListProps<Item>) {
-  const paddingBottom = hasFloatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl;
+  const paddingBottom = useScrollEndPadding(hasFloatingAction);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

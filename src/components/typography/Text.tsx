@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { ComponentPropsWithRef } from "react";
+import { Text as NativeText } from "react-native";
 
 import { TEXT_STYLES, type ColorName, type TextVariant } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
@@ -10,7 +11,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   section: 1.7,
 };
 
-type TextProps = NativeTextProps & {
+type TextProps = ComponentPropsWithRef<typeof NativeText> & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
