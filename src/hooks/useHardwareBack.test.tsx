@@ -8,10 +8,10 @@ function BackListener({ onBack }: { onBack: () => void }) {
   return null;
 }
 
-it("takes the press from the navigator on the focused screen", async () => {
+it("takes the press from the navigator on the focused screen", () => {
   const pressBack = installAndroidBackButton();
   const onBack = jest.fn();
-  const { getScreenCount } = await renderStack({ top: <BackListener onBack={onBack} /> });
+  const { getScreenCount } = renderStack({ top: <BackListener onBack={onBack} /> });
 
   pressBack();
 
@@ -19,10 +19,10 @@ it("takes the press from the navigator on the focused screen", async () => {
   expect(getScreenCount()).toBe(2);
 });
 
-it("ignores the press while another screen covers its own", async () => {
+it("ignores the press while another screen covers its own", () => {
   const pressBack = installAndroidBackButton();
   const onBack = jest.fn();
-  const { getScreenCount } = await renderStack({ bottom: <BackListener onBack={onBack} /> });
+  const { getScreenCount } = renderStack({ bottom: <BackListener onBack={onBack} /> });
 
   pressBack();
 

@@ -45,17 +45,17 @@ function TabButton({ name, isSelected, matchCount, onPress }: TabButtonProps) {
         style={[styles.indicator, isSelected && { backgroundColor: colors.primaryTint }]}
       >
         <Icon name={TAB_ICONS[name][isSelected ? "selected" : "idle"]} color={color} />
-        {matchCount > 0 ? (
-          <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-            <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1}>
-              {matchCount}
-            </Text>
-          </View>
-        ) : null}
       </View>
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
+      {matchCount > 0 ? (
+        <View style={[styles.badge, { backgroundColor: colors.danger }]}>
+          <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1}>
+            {matchCount}
+          </Text>
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -96,8 +96,9 @@ const styles = StyleSheet.create({
   indicator: { paddingHorizontal: SPACING.lg, paddingVertical: 3, borderRadius: RADII.card },
   badge: {
     position: "absolute",
-    top: -SPACING.xxs,
-    left: 32,
+    top: 6,
+    left: "50%",
+    marginLeft: SPACING.xs,
     minWidth: 16,
     alignItems: "center",
     paddingHorizontal: SPACING.xs,

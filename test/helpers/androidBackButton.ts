@@ -8,16 +8,19 @@ type BackPressHandler = () => boolean | null | undefined;
 /** Call it before rendering. Returns a function that presses the button, newest handler first. */
 export function installAndroidBackButton(): () => void {
   const handlers = new Set<BackPressHandler>();
-  const platform = jest.replaceProperty(Platform, "OS", "android");
-  const addListener = jest
-    .spyOn(BackHandler, "addEventListener")
-    .mockImplementation((_, handler) => {
-      handlers.add(handler as BackPressHandler);
-      return { remove: () => void handlers.delete(handler as BackPressHandler) };
-    });
+  const { OS } = Platform;
+  const { addEventListener } = BackHandler;
   registerCleanup(() => {
-    addListener.mockRestore();
-    platform.restore();
+    Object.assign(Platform, { OS });
+    Object.assign(BackHandler, { addEventListener });
+  });
+
+  Object.assign(Platform, { OS: "android" });
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: BackPressHandler) {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    },
   });
   return () => act(() => void [...handlers].reverse().some((handler) => handler()));
 }

@@ -6,7 +6,7 @@ import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 import { StackHeader } from "../layout/StackHeader";
 
 async function pressBackInForm(hasUnsavedChanges: boolean) {
-  const stack = await renderStack({
+  const stack = renderStack({
     top: (
       <>
         <StackHeader />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 
 import { SPACING } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
@@ -39,7 +39,8 @@ export function DateField({ label, description, value, maximumDate, onChange }: 
   }
 
   function selectDate(date: CalendarDate) {
-    setIsPickerOpen(false);
+    // The iOS calendar also reports each turn of its month and year wheels, so it stays open.
+    if (Platform.OS !== "ios") setIsPickerOpen(false);
     onChange(date);
   }
 
@@ -58,6 +59,7 @@ export function DateField({ label, description, value, maximumDate, onChange }: 
           icon="calendar-blank-outline"
           label={dateLabel}
           accessibilityLabel={`${label}, ${dateLabel}`}
+          trailingIcon={isPickerOpen ? "chevron-up" : undefined}
           onPress={togglePicker}
         />
       </Row>
