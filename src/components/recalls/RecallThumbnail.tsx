@@ -34,12 +34,16 @@ const CATEGORY_ILLUSTRATIONS: Record<RecallCategory, IllustrationSource> = {
   other: parcel,
 };
 
+/** A title names its food first, and may go on to list many others. */
+const LEADING_WORD_COUNT = 5;
+
 export function findRecallPhotoUrl({ imageUrl }: RecallSummary): string | null {
   return imageUrl !== null && isProviderUrl(imageUrl) ? imageUrl : null;
 }
 
 function selectIllustration({ category, title }: RecallSummary): IllustrationSource {
-  const foodId = category === "food" ? identifyName(title, "fr").foodId : null;
+  const leadingWords = title.split(" ", LEADING_WORD_COUNT).join(" ");
+  const foodId = category === "food" ? identifyName(leadingWords, "fr").foodId : null;
   return foodId ? getFoodIllustration(foodId) : CATEGORY_ILLUSTRATIONS[category];
 }
 

@@ -18,15 +18,22 @@ describe("formatRecallText", () => {
 
 describe("formatRecallTitle", () => {
   it("restores acronyms and separates units", () => {
-    expect(formatRecallTitle({ title: "tomme  aop 250gr,", brand: null })).toBe(
+    expect(formatRecallTitle({ title: "tomme  aop 250gr,", brand: null, category: "food" })).toBe(
       "Tomme AOP 250\u00a0g",
     );
   });
 
-  it("capitalizes the brand inside the title", () => {
-    expect(formatRecallTitle({ title: "brie val fleuri", brand: "val fleuri" })).toBe(
-      "Brie Val Fleuri",
+  it("capitalizes vehicle models", () => {
+    const recall = { title: "citadine iii, k9 voiture particulière", brand: null };
+    expect(formatRecallTitle({ ...recall, category: "automotive" })).toBe(
+      "Citadine III, K9 voiture particulière",
     );
+  });
+
+  it("capitalizes the brand inside the title", () => {
+    expect(
+      formatRecallTitle({ title: "brie val fleuri", brand: "val fleuri", category: "food" }),
+    ).toBe("Brie Val Fleuri");
   });
 });
 

@@ -1,4 +1,6 @@
-/** The provider publishes everything in lower case, with "¤" and "|" as line breaks. */
+import type { RecallSummary } from "./recall";
+
+// The provider publishes everything in lower case, with "¤" and "|" as line breaks.
 
 const LINE_BREAKS = /[¤|\n]/;
 const LEADING_BULLET = /^[\s•·*–-]+/;
@@ -8,12 +10,20 @@ const WORD = /[\p{L}\p{N}]+/gu;
 const SENTENCE_START = /(^[«"(\s]*|(?:[^\s.]{4}\.|[!?]) )(\p{L})/gu;
 const GLUED_UNIT = /(\d) ?(kg|gr|g|mg|cl|ml|cm|mm)\b/g;
 
+/** "c4" or "ds3", but not the pack count "x6". */
+const MODEL_CODE = /^(?!x\d)[a-z]{1,3}\d/;
+/** A vehicle's title is its models, then its type. */
+const VEHICLE_MODELS = /^.+?(?= (?:voiture|véhicule|fourgon|motocyclette|camion))/;
+/** A longer brand field holds a sentence. */
+const MAX_NAME_WORD_COUNT = 8;
+
 const ACRONYMS = new Set(
   `aop aoc igp dlc ddm dluo uht ean gtin msc asc led usb cbd thc pvc stec ue sa sas sarl earl gaec
-   vbf vpf xl xxl`.split(/\s+/),
+   vbf vpf xl xxl ii iii iv gt gti`.split(/\s+/),
 );
 const PROPER_NOUNS = new Set(
-  "france europe italie espagne écosse norvège irlande listeria escherichia".split(" "),
+  `france europe italie espagne écosse norvège irlande alsace auvergne bretagne normandie provence
+   savoie noël listeria escherichia`.split(/\s+/),
 );
 const PARTICLES = new Set("à au aux d de des du en et l la le les of the and".split(" "));
 
@@ -22,7 +32,7 @@ function capitalizeWord(word: string): string {
 }
 
 function formatWord(word: string): string {
-  if (ACRONYMS.has(word)) return word.toUpperCase();
+  if (ACRONYMS.has(word) || MODEL_CODE.test(word)) return word.toUpperCase();
   return PROPER_NOUNS.has(word) ? capitalizeWord(word) : word;
 }
 
@@ -39,6 +49,7 @@ function formatSentences(line: string): string {
       [digit, unit === "gr" ? "g" : unit].join("\u00a0"),
     )
     .replace(WORD, formatWord)
+    .replace(/(«) | ([»:;!?])/g, "$1\u00a0$2")
     .replace(SENTENCE_START, (_match, prefix: string, letter: string) =>
       prefix.concat(letter.toUpperCase()),
     )
@@ -52,7 +63,12 @@ export function formatRecallText(text: string): string {
 
 /** Title case, for brands and shops: "ferme des prés" is "Ferme des Prés". */
 export function formatRecallName(name: string): string {
-  return splitLines(name)
+  const lines = splitLines(name);
+  const hasSentence = lines.some(
+    (line) => !line.includes("/") && line.split(" ").length > MAX_NAME_WORD_COUNT,
+  );
+  if (hasSentence) return formatSentences(lines.join(", "));
+  return lines
     .join(", ")
     .replace(WORD, (word, offset: number) => {
       if (offset > 0 && (PARTICLES.has(word) || word === "s")) return word;
@@ -62,17 +78,24 @@ export function formatRecallName(name: string): string {
     .replaceAll("'", "’");
 }
 
-/** One line in sentence case. Where the title repeats `brand`, the brand keeps its capitals. */
+/** One line in sentence case, in which the brand and vehicle models keep their capitals. */
 export function formatRecallTitle({
   title,
   brand,
-}: {
-  title: string;
-  brand: string | null;
-}): string {
-  const line = ` ${splitLines(title).join(", ").replace(TRAILING_PUNCTUATION, "")} `;
-  const brandedLine = brand ? line.split(` ${brand} `).join(` ${formatRecallName(brand)} `) : line;
-  return formatSentences(brandedLine.trim());
+  category,
+}: Pick<RecallSummary, "title" | "brand" | "category">): string {
+  let line = splitLines(title).join(", ").replace(TRAILING_PUNCTUATION, "");
+  if (brand)
+    line = ` ${line} `
+      .split(` ${brand} `)
+      .join(` ${formatRecallName(brand)} `)
+      .trim();
+  if (category === "automotive") {
+    line = line.replace(VEHICLE_MODELS, (models) =>
+      models.replace(WORD, (word) => capitalizeWord(formatWord(word))),
+    );
+  }
+  return formatSentences(line);
 }
 
 /** Lot numbers are printed in capitals: "lot 24a17" is "Lot 24A17". */

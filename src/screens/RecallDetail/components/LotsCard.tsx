@@ -18,8 +18,9 @@ export function LotsCard({ recall: { lots, notice } }: { recall: Recall }) {
 
   const shownLots = isExpanded ? describedLots : describedLots.slice(0, COLLAPSED_LOT_COUNT);
   const hasSeveralCodes = new Set(lots.map(({ code }) => code)).size > 1;
+  const hasSentence = lots.some(({ lotText }) => lotText?.includes(" "));
   return (
-    <DetailCard title={t("recalls.detail.lots")}>
+    <DetailCard title={t("recalls.detail.lots")} hasFrenchText={hasSentence}>
       {shownLots.map((lot, index) => (
         <LotSummary key={index} lot={lot} showsCode={hasSeveralCodes} />
       ))}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Column, Row } from "@components/layout/Flex";
 import { RecallThumbnail } from "@components/recalls/RecallThumbnail";
 import { Text } from "@components/typography/Text";
+import type { TextVariant } from "@constants/theme";
 import { getPublicationDate, type RecallSummary } from "@domain/recalls/recall";
 import { formatRecallName, formatRecallTitle } from "@domain/recalls/recallText";
 import { useFormatters } from "@hooks/useFormatters";
@@ -11,6 +12,11 @@ import { formatRecallDate } from "@i18n/recallTexts";
 
 /** A longer title is a sentence or a list, and is set smaller. */
 const MAX_HEADLINE_LENGTH = 48;
+
+function selectTitleVariant(title: string, isCompact: boolean): TextVariant {
+  if (title.length > 2 * MAX_HEADLINE_LENGTH) return "bodyStrong";
+  return title.length > MAX_HEADLINE_LENGTH || isCompact ? "large" : "heading";
+}
 
 export function RecallHeading({ recall }: { recall: RecallSummary }) {
   const { t } = useTranslation();
@@ -21,11 +27,11 @@ export function RecallHeading({ recall }: { recall: RecallSummary }) {
   const date = formatRecallDate(formatters, getPublicationDate(recall));
   return (
     <Row gap={isCompact ? "md" : "lg"} align={isLong ? "flex-start" : "center"}>
-      <RecallThumbnail recall={recall} size={isCompact ? 56 : 88} background="card" />
+      <RecallThumbnail recall={recall} size={isCompact || isLong ? 56 : 88} background="card" />
       <Column isFlexible gap="xxs">
         <Text
           role="heading"
-          variant={isLong || isCompact ? "large" : "heading"}
+          variant={selectTitleVariant(title, isCompact)}
           accessibilityLanguage="fr"
         >
           {title}
