@@ -65,6 +65,7 @@ export const scenarios: Scenarios = {
   },
   async "no match"(app, capture) {
     await app.navigate("StockCheck");
+    await app.page.getByText(app.t("recalls.check.emptyTitle")).waitFor();
     await capture("stock check, empty stock");
     await app.seed("seedUnrecalledStock");
     await capture("stock check, no recall found");

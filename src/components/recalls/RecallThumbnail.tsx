@@ -35,16 +35,18 @@ const CATEGORY_ILLUSTRATIONS: Record<RecallCategory, IllustrationSource> = {
 };
 
 /** A title names its food first, and may go on to list many others. */
-const LEADING_WORD_COUNT = 5;
+const LEADING_WORD_COUNTS = [5, 1];
 
 export function findRecallPhotoUrl({ imageUrl }: RecallSummary): string | null {
   return imageUrl !== null && isProviderUrl(imageUrl) ? imageUrl : null;
 }
 
 function selectIllustration({ category, title }: RecallSummary): IllustrationSource {
-  const leadingWords = title.split(" ", LEADING_WORD_COUNT).join(" ");
-  const foodId = category === "food" ? identifyName(leadingWords, "fr").foodId : null;
-  return foodId ? getFoodIllustration(foodId) : CATEGORY_ILLUSTRATIONS[category];
+  if (category !== "food") return CATEGORY_ILLUSTRATIONS[category];
+  const foodId = LEADING_WORD_COUNTS.map(
+    (wordCount) => identifyName(title.split(" ", wordCount).join(" "), "fr").foodId,
+  ).find(Boolean);
+  return foodId ? getFoodIllustration(foodId) : CATEGORY_ILLUSTRATIONS.food;
 }
 
 type RecallThumbnailProps = { recall: RecallSummary; size?: number; background?: ColorName };

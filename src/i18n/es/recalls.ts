@@ -14,8 +14,8 @@ export const recalls: Translation<typeof source> = {
     markAllRead: "Marcar todo como leído",
     withdrawn: "Aviso anulado",
     checkStock: "Revisar mis productos",
-    checkStockWithMatches_one: "Revisar mis productos · {{count}} aviso",
-    checkStockWithMatches_other: "Revisar mis productos · {{count}} avisos",
+    checkStockWithMatches_one: "Revisar mis productos · {{count}} aviso",
+    checkStockWithMatches_other: "Revisar mis productos · {{count}} avisos",
     offlineRefresh: "Estás sin conexión. Los avisos se actualizarán cuando vuelva la red.",
   },
   empty: {

@@ -14,8 +14,8 @@ export const recalls: Translation<typeof source> = {
     markAllRead: "Tout marquer comme lu",
     withdrawn: "Fiche retirée",
     checkStock: "Vérifier mon stock",
-    checkStockWithMatches_one: "Vérifier mon stock · {{count}} alerte",
-    checkStockWithMatches_other: "Vérifier mon stock · {{count}} alertes",
+    checkStockWithMatches_one: "Vérifier mon stock · {{count}} alerte",
+    checkStockWithMatches_other: "Vérifier mon stock · {{count}} alertes",
     offlineRefresh: "Vous êtes hors ligne. Les rappels seront mis à jour au retour du réseau.",
   },
   empty: {

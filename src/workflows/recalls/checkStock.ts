@@ -80,10 +80,21 @@ export async function checkQueuedItems({ database, services, signal }: Session):
 
 export type StockCheck = StockCoverage & { matches: StockMatch[]; syncState: RecallSyncState };
 
-/** Finishes the pending checks first, so that an empty result is never ahead of the matcher. */
+async function selectStockCheck(executor: Executor, today: CalendarDate): Promise<StockCheck> {
+  return {
+    matches: await getStockMatches(executor, today),
+    syncState: await getRecallSyncState(executor),
+    ...(await getStockCoverage(executor)),
+  };
+}
+
+/** Reads in the transaction that empties the queue, so the result is never ahead of the matcher. */
 export async function readStockCheck(session: Session, today: CalendarDate): Promise<StockCheck> {
-  const syncState = await getRecallSyncState(session.database);
-  await checkQueuedItems(session);
-  const matches = await getStockMatches(session.database, today);
-  return { matches, syncState, ...(await getStockCoverage(session.database)) };
+  const check = await session.database.runInTransaction(async (transaction) => {
+    const itemCount = await checkNextBatch(transaction, today);
+    return itemCount < BATCH_SIZE ? selectStockCheck(transaction, today) : null;
+  });
+  if (check) return check;
+  await session.services.clock.sleep(0);
+  return readStockCheck(session, today);
 }
