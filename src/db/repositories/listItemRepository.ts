@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { getProductKey } from "@domain/prices/productKey";
 import type { ListItem } from "@domain/shopping/shoppingList";
 
@@ -5,7 +7,14 @@ import type { Executor } from "../Database";
 import { listItemRowSchema, listItemTickRowSchema } from "../schemas/shoppingRows";
 import { insertRows, JSON_LIST, selectRow, selectRows } from "../statements";
 
-const listItemSchema = listItemRowSchema.transform((row): ListItem => ({
+// Lengths and formats were checked on entry. Checking them again would slow every list read.
+const storedItemRowSchema = listItemRowSchema.extend({
+  barcode: z.string().nullable(),
+  name: z.string(),
+  quantity: z.string(),
+});
+
+const listItemSchema = storedItemRowSchema.transform((row): ListItem => ({
   id: row.id,
   listId: row.list_id,
   barcode: row.barcode,
