@@ -82,7 +82,7 @@ function isPlainFood(food: Food, facts: ProductFacts, name: ParsedName): boolean
   const isNamed = food.category !== "produce" && isKindOf(food, name.head?.food ?? null);
   if (isNamed && !name.hasUnknownWord) return true;
   if (facts.novaGroup === ULTRA_PROCESSED_NOVA_GROUP) return false;
-  if (isNamed && !name.isHeadUncertain) return true;
+  if (isNamed) return true;
   if (facts.ingredientsText === null) return facts.categoryTags.length > 0;
   return facts.ingredientsText.split(",").length <= MAX_PLAIN_INGREDIENT_COUNT;
 }

@@ -13,7 +13,7 @@ export const OTHER_GOODS = {
   },
   dry_cat_food: {
     ...OTHER,
-    en: "Dry cat food, cat biscuits",
+    en: "Dry cat food, cat biscuits, cat kibble",
     fr: "Croquettes pour chat",
     es: "Pienso para gatos",
     tags: "dry-cat-food",
@@ -31,7 +31,7 @@ export const OTHER_GOODS = {
   },
   dry_dog_food: {
     ...OTHER,
-    en: "Dry dog food, dog biscuits, kibble",
+    en: "Dry dog food, dog biscuits, dog kibble",
     fr: "Croquettes pour chien",
     es: "Pienso para perros",
     tags: "dry-dog-food",

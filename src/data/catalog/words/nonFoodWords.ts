@@ -49,7 +49,7 @@ export const NON_FOOD_WORDS: AisleWordList[] = [
   },
   {
     storage: OTHER,
-    en: `cat, dog, kitten, puppy, pet, hamster, bird seed, birdseed, fish food, magazine,
+    en: `cat, dog, kibble, kitten, puppy, pet, hamster, bird seed, birdseed, fish food, magazine,
       newspaper, stamps, envelopes, cigarettes`,
     fr: `chat, chien, chaton, chiot, rongeur, hamster, oiseaux, pâtée, croquettes, journal,
       magazine, timbres, enveloppes`,
