@@ -91,7 +91,7 @@ export const recipes: Translation<typeof source> = {
     checkFirst: "Revísalo antes",
     missing: "Falta",
     checkLabel: "Mira la etiqueta",
-    recalled: "No uses «{{name}}»: coincide con una retirada",
+    recalled: "No uses «{{name}}»: coincide con una alerta",
     past_use_by: "No uses «{{name}}»: ha caducado",
     profile: "Puede que «{{name}}» no encaje con tus alérgenos o tu dieta",
     toTaste: "Al gusto",
@@ -103,7 +103,7 @@ export const recipes: Translation<typeof source> = {
   cooked: {
     action: "Lo he cocinado",
     title: "¿Qué se ha acabado?",
-    subtitle: "Lo que marques saldrá de tus existencias.",
+    subtitle: "Lo que marques se quitará de «En casa».",
     keepAll: "No se ha acabado nada",
     confirm_one: "Marcar {{count}} producto como usado",
     confirm_other: "Marcar {{count}} productos como usados",
@@ -117,6 +117,6 @@ export const recipes: Translation<typeof source> = {
     pork: "Descongela el cerdo en la nevera. Lávate las manos, la tabla y el cuchillo después de tocarlo crudo, y cocínalo hasta 71 °C.",
     mince:
       "Cocina la carne picada y las salchichas por completo, hasta 71 °C. Lávate las manos después de tocarlas crudas.",
-    eggs: "Desecha los huevos rotos y no pruebes mezclas crudas. Cuájalos del todo para niños pequeños, embarazadas y personas mayores o enfermas.",
+    eggs: "Desecha los huevos con la cáscara agrietada y no pruebes mezclas crudas. Cuájalos del todo para niños pequeños, embarazadas y personas mayores o enfermas.",
   },
 };
