@@ -42,7 +42,7 @@ export function syncFeed(session: TestSession, records: RecallRecord[]) {
   return syncRecalls(session);
 }
 
-export function listStoredRecalls({ database }: TestSession) {
+function listStoredRecalls({ database }: TestSession) {
   return getRecallFeedPage(database, { category: null, searchText: "" }, null, 1000);
 }
 

@@ -15,7 +15,7 @@ import { describeMatches } from "@i18n/recallTexts";
 
 import { defineSessionState, type Session } from "../session";
 
-export const STALE_FEED_NOTIFICATION_ID = "recalls-stale-feed";
+const STALE_FEED_NOTIFICATION_ID = "recalls-stale-feed";
 const STALE_FEED_DAY_COUNT = 7;
 const STALE_FEED_HOUR = 10;
 
