@@ -41,6 +41,7 @@ export function StockList({ filter, emptyState, hasFloatingAction }: StockListPr
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         hasFloatingAction={hasFloatingAction}
+        keyboardDismissMode="on-drag"
         onEndReached={loadNextPage}
         renderItem={({ item: row }) =>
           row.type === "label" ? (

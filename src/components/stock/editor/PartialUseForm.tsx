@@ -17,7 +17,7 @@ import { QuantityField } from "../../forms/QuantityField";
 import { RowGroup } from "../../layout/RowGroup";
 import { useCloseSheet } from "../../layout/Sheet";
 import { SheetContent } from "../../layout/SheetContent";
-import { Text } from "../../typography/Text";
+import { LiveText } from "../../typography/LiveText";
 
 const FRACTIONS = [
   { name: "quarter", divisor: 4 },
@@ -79,11 +79,11 @@ export function PartialUseForm({ item, onBack }: { item: StockItem; onBack: () =
         value={field.value}
         onChange={field.onChange}
       />
-      <Text aria-live="polite" color="textSecondary">
+      <LiveText color="textSecondary">
         {remainder === "0"
           ? t("stock.partialUse.nothingLeft")
           : t("stock.partialUse.remainder", { quantity: formatQuantity(remainder, item.unit) })}
-      </Text>
+      </LiveText>
     </SheetContent>
   );
 }

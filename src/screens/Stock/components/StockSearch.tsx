@@ -1,5 +1,4 @@
 import magnifyingGlass from "@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left";
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,7 +16,7 @@ type StockSearchProps = { onAdd: (name: string) => void; onClose: () => void };
 export function StockSearch({ onAdd, onClose }: StockSearchProps) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  useHardwareBack(onClose, useIsFocused());
+  useHardwareBack(onClose);
 
   const emptyState = (
     <ScrollContent>
