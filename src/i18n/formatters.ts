@@ -1,4 +1,5 @@
-import { format, type Locale } from "date-fns";
+import { format } from "date-fns/format";
+import type { Locale } from "date-fns/locale";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
 import { fr } from "date-fns/locale/fr";

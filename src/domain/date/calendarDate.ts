@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, lightFormat } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
 
 /** A day in `YYYY-MM-DD` form. It has no time zone, and sorts and compares as a string. */
 export type CalendarDate = string;
