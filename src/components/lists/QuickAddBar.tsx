@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View, type TextInput } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View, type TextInput } from "react-native";
 
 import { SPACING } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
@@ -109,7 +109,8 @@ export function QuickAddBar({ listId, autoFocus, leading, onAdded }: QuickAddBar
               setText(newText);
               setError(undefined);
             }}
-            onSubmitEditing={() => submitText()}
+            // The return key on a blank field is the only way to close the keyboard on iOS.
+            onSubmitEditing={() => (text.trim() ? submitText() : Keyboard.dismiss())}
             trailing={
               <View style={styles.addButton}>
                 <IconButton

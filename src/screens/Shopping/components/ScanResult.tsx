@@ -4,6 +4,7 @@ import { Column } from "@components/layout/Flex";
 import { RowGroup } from "@components/layout/RowGroup";
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import { SafetyBanner } from "@components/safety/SafetyBanner";
+import { LiveText } from "@components/typography/LiveText";
 import { Text } from "@components/typography/Text";
 import { useProfile } from "@contexts/ProfileContext";
 import { getSafetyVerdict } from "@domain/safety/verdict";
@@ -48,9 +49,9 @@ export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultPr
         ) : null}
         <ProductRecallNotice subject={subject} />
       </Column>
-      <Text aria-live="polite" variant="secondaryStrong" color="textSecondary">
+      <LiveText role="alert" variant="secondaryStrong" color="textSecondary">
         {t(`lists.scan.${action ?? "lookingUp"}`)}
-      </Text>
+      </LiveText>
       {entry ? (
         <RowGroup>
           <ShoppingRow entry={entry} onEditPrice={onEditPrice} />

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Touchable } from "@components/buttons/Touchable";
 import { Badge } from "@components/feedback/Badge";
@@ -17,6 +17,8 @@ import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 
 const CHECK_MARK_SIZE = 32;
+/** In a compact layout, the price moves under the name rather than leave it less than this. */
+const MIN_TICK_TARGET_WIDTH = 180;
 
 type ShoppingRowProps = { entry: ListEntry; onEditPrice: (itemId: string) => void };
 
@@ -24,6 +26,7 @@ type ShoppingRowProps = { entry: ListEntry; onEditPrice: (itemId: string) => voi
 export function ShoppingRow({ entry, onEditPrice }: ShoppingRowProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
   const { formatMoney } = useFormatters();
   const { formatEntryAmount } = usePriceFormatters();
   const isTicked = useIsItemTicked(entry);
@@ -43,7 +46,10 @@ export function ShoppingRow({ entry, onEditPrice }: ShoppingRowProps) {
         role="checkbox"
         aria-checked={isTicked}
         onPress={toggleTick}
-        style={[styles.tickTarget, isCompact && styles.compactTickTarget]}
+        style={[
+          styles.tickTarget,
+          isCompact && [styles.compactTickTarget, { flexBasis: MIN_TICK_TARGET_WIDTH * fontScale }],
+        ]}
       >
         <CheckMark isChecked={isTicked} size={CHECK_MARK_SIZE} />
         <Column isFlexible>
@@ -97,8 +103,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: 10,
   },
-  // The price moves under the name when both do not fit on one line.
-  compactTickTarget: { flexBasis: 180, paddingRight: SPACING.sm },
+  compactTickTarget: { flexShrink: 1, paddingRight: SPACING.sm },
   tickedName: { textDecorationLine: "line-through" },
   priceTarget: {
     minWidth: 72,
