@@ -5,16 +5,13 @@ import { listActiveStockItems } from "@db/repositories/stockRepository";
 import { renderApp } from "../helpers/renderApp";
 import { addTestStockItem, getDateIn } from "../helpers/stockFixtures";
 
-/** Two open sheets are sibling modal views, and the queries treat each as hidden by the other. */
-const IN_STACKED_SHEET = { includeHiddenElements: true };
-
 /** Opens the picker from the editor of a yogurt. */
 async function openPicker() {
   const app = await renderApp({
     seed: (session) => addTestStockItem(session, { expiryDate: getDateIn(1) }),
   });
   const pressButton = async (name: RegExp) =>
-    app.user.press(await screen.findByRole("button", { name, ...IN_STACKED_SHEET }));
+    app.user.press(await screen.findByRole("button", { name }));
   await pressButton(/^Yogurt/);
   await pressButton(/More details/);
   await pressButton(/Kind of food/);
@@ -31,7 +28,7 @@ async function openPicker() {
 describe("the food picker", () => {
   it("corrects an item's food", async () => {
     const { app, pressButton, saveAndGetFoodId } = await openPicker();
-    await app.user.type(await screen.findByLabelText("Search foods", IN_STACKED_SHEET), "sky");
+    await app.user.type(await screen.findByLabelText("Search foods"), "sky");
     await pressButton(/^Skyr/);
     expect(await saveAndGetFoodId()).toBe("skyr");
   });

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { installAndroidBackButton } from "@test/helpers/androidBackButton";
@@ -6,6 +7,7 @@ import { renderInSurface } from "@test/helpers/renderInSurface";
 
 import { Sheet } from "./Sheet";
 import { SheetContent } from "./SheetContent";
+import { Button } from "../buttons/Button";
 
 async function openSheet(props: { hasUnsavedChanges?: boolean; isLocked?: boolean } = {}) {
   const onClose = jest.fn();
@@ -60,4 +62,45 @@ it("dismisses the keyboard of the screen that it covers", async () => {
   await openSheet();
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+describe("over another sheet", () => {
+  function Editor() {
+    const [isPicking, setIsPicking] = useState(false);
+    return (
+      <SheetContent title="Edit item">
+        <Button label="Choose food" onPress={() => setIsPicking(true)} />
+        {isPicking ? (
+          <Sheet onClose={() => setIsPicking(false)}>
+            <SheetContent title="Kind of food" />
+          </Sheet>
+        ) : null}
+      </SheetContent>
+    );
+  }
+
+  async function openBothSheets() {
+    const user = renderInSurface(
+      <Sheet>
+        <Editor />
+      </Sheet>,
+    );
+    await user.press(await screen.findByRole("button", { name: "Choose food" }));
+    await screen.findByText("Kind of food", { includeHiddenElements: true });
+  }
+
+  it("is the only one that a screen reader reaches", async () => {
+    await openBothSheets();
+
+    expect(screen.getByRole("heading")).toHaveTextContent("Kind of food");
+  });
+
+  it("is the only one that Android's back button closes", async () => {
+    const pressBack = installAndroidBackButton();
+    await openBothSheets();
+
+    pressBack();
+
+    expect(await screen.findByRole("heading")).toHaveTextContent("Edit item");
+  });
 });

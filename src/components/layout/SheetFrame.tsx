@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { RADII, SPACING } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import { useHardwareBack } from "@hooks/useHardwareBack";
+import { useAppSelector } from "@redux/store";
 
 import { useKeyboardHeight } from "./useKeyboardHeight";
 
@@ -20,6 +21,13 @@ export function SheetHandle() {
       <View style={[styles.grip, { backgroundColor: colors.outline }]} />
     </View>
   );
+}
+
+/** `true` while a sheet that opened later lies over the calling one. */
+function useIsCovered(): boolean {
+  const openSheetCount = useAppSelector((state) => state.overlay.openSheetCount);
+  const [countAtMount] = useState(openSheetCount);
+  return openSheetCount > countAtMount;
 }
 
 type SheetFrameProps = {
@@ -44,6 +52,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const keyboardHeight = useKeyboardHeight();
+  const isCovered = useIsCovered();
   useHardwareBack(onRequestClose);
 
   const contentStyle = {
@@ -54,9 +63,10 @@ export function SheetFrame({
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       aria-label={label}
-      accessibilityViewIsModal
+      accessibilityViewIsModal={!isCovered}
       onAccessibilityEscape={onRequestClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
