@@ -143,6 +143,14 @@ describe("an unknown code", () => {
     expect(await screen.findByText("Cannot verify")).toBeOnTheScreen();
   });
 
+  it("asks before a typed name is lost by going back", async () => {
+    const { user } = await openProduct(UNKNOWN_BARCODE);
+    await user.type(await screen.findByLabelText("Name"), "Honey");
+    await user.press(await findButton("Back"));
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
   it("needs a name", async () => {
     const { user } = await openProduct(UNKNOWN_BARCODE);
     await user.press(await findButton("Save product"));

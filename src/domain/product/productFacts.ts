@@ -6,13 +6,10 @@ export const PRODUCT_TYPES = ["food", "beauty", "petfood", "product"] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
 
 export const NUTRI_GRADES = ["a", "b", "c", "d", "e"] as const;
-export type NutriGrade = (typeof NUTRI_GRADES)[number];
 
 export const ECO_GRADES = ["a-plus", "a", "b", "c", "d", "e", "f"] as const;
-export type EcoGrade = (typeof ECO_GRADES)[number];
 
 export const NOVA_GROUPS = [1, 2, 3, 4] as const;
-export type NovaGroup = (typeof NOVA_GROUPS)[number];
 
 export const NUTRIENTS = ["fat", "saturated-fat", "sugars", "salt"] as const;
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@components/buttons/Button";
 import { OfflineChip } from "@components/feedback/OfflineChip";
+import { UnsavedChangesGuard } from "@components/feedback/UnsavedChangesGuard";
 import { Screen } from "@components/layout/Screen";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { SectionHeader } from "@components/layout/SectionHeader";
@@ -66,6 +67,7 @@ export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnre
         <SectionHeader title={t("product.manual.title")} />
         <ProductFields form={form} />
       </ScrollContent>
+      <UnsavedChangesGuard hasUnsavedChanges={form.isDirty} />
     </Screen>
   );
 }

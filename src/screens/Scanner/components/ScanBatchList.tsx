@@ -8,6 +8,7 @@ import { Badge } from "@components/feedback/Badge";
 import { Row } from "@components/layout/Flex";
 import { GroupedRow } from "@components/layout/RowGroup";
 import { StockItemSheet } from "@components/stock/StockItemSheet";
+import { LiveText } from "@components/typography/LiveText";
 import { Text } from "@components/typography/Text";
 import { SPACING } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
@@ -36,9 +37,9 @@ export function ScanBatchList({ rows }: { rows: ScanBatchRow[] }) {
   return (
     <>
       <Row isWrapping justify="space-between" gap="xs" style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="section">
+        <LiveText role="heading" variant="section">
           {t("scanner.batch.title", { count: rows.length })}
-        </Text>
+        </LiveText>
         {warningRows.length > 0 ? (
           <Badge
             tone="danger"
