@@ -16,7 +16,7 @@ async function openEggs(overrides: Partial<StockDraft>) {
       await addTestStockItem(session, { name: "Eggs", foodId: "egg", quantity: "6", ...overrides });
     },
   });
-  await app.navigate("Product", { barcode });
+  app.navigate("Product", { barcode });
   return app;
 }
 
