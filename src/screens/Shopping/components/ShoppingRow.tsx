@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingLeft: SPACING.sm,
     paddingRight: 14,
+    paddingVertical: SPACING.sm,
   },
 });
