@@ -37,7 +37,7 @@ export function useDatabaseQuery<Data, Selection = Data>({
 /** A read pages either by `offset`, or by the sort key of `previousItem`. */
 export type PageRange<Item> = { limit: number; offset: number; previousItem?: Item };
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** `data` is the rows of the pages loaded so far; `loadNextPage` suits a list's `onEndReached`. */
 export function usePagedDatabaseQuery<Item>({
