@@ -1,6 +1,10 @@
 import { toCalendarDate, toLocalInstant } from "@domain/date/calendarDate";
 import type { DatePickerProps } from "@services/datePicker/DatePickerProps";
-import { addMonths, eachDayOfInterval, endOfMonth, getISODay, startOfMonth } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { getISODay } from "date-fns/getISODay";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 

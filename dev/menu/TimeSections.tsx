@@ -1,6 +1,6 @@
 import type { ScheduledNotification } from "@services/notifications/NotificationService";
-import { format } from "date-fns";
 import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from "date-fns/constants";
+import { format } from "date-fns/format";
 import { useEffect, useState } from "react";
 
 import { MenuButton, MenuNote, MenuSection } from "./MenuControls";

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { endOfDay } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 

@@ -1,4 +1,4 @@
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { Platform } from "react-native";
 
 import { device, resetDevice, tapNotification } from "@test/mocks/expoNotifications";
