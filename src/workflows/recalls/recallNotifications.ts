@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 
 import { getProfile } from "@db/repositories/profileRepository";
 import {
