@@ -25,7 +25,7 @@ export const common: Translation<typeof source> = {
   },
   tabs: {
     Home: "Inicio",
-    Stock: "En casa",
+    Stock: "Inventario",
     Recipes: "Recetas",
     Lists: "Listas",
     Recalls: "Alertas",

@@ -8,8 +8,8 @@ export const data: Translation<typeof source> = {
   noticeMessage: "Las copias y las exportaciones no van cifradas: guárdalas en un lugar privado.",
   keepOpen: "Mantén Cellier abierto hasta que termine.",
   counts: {
-    stock_one: "{{count}} producto en casa",
-    stock_other: "{{count}} productos en casa",
+    stock_one: "{{count}} producto en el inventario",
+    stock_other: "{{count}} productos en el inventario",
     lists_one: "{{count}} lista",
     lists_other: "{{count}} listas",
     prices_one: "{{count}} precio",
@@ -77,7 +77,7 @@ export const data: Translation<typeof source> = {
       "No se ha podido crear el archivo. Comprueba que el teléfono tiene espacio libre e inténtalo de nuevo.",
     files: {
       archive: "Los cuatro archivos (ZIP)",
-      stock: "Productos en casa",
+      stock: "Inventario",
       lists: "Listas",
       prices: "Precios",
       stores: "Tiendas",
@@ -88,7 +88,7 @@ export const data: Translation<typeof source> = {
     action: "Borrar todos los datos",
     title: "¿Borrar todos los datos?",
     message:
-      "Tu perfil, tus productos, listas, precios y avisos se eliminarán de este teléfono. No se puede deshacer.",
+      "Tu perfil, tu inventario, tus listas, precios y avisos se eliminarán de este teléfono. No se puede deshacer.",
     word: "BORRAR",
     prompt: "Escribe {{word}} para confirmar",
     confirm: "Borrarlo todo",

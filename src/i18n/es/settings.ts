@@ -71,7 +71,7 @@ export const settings: Translation<typeof source> = {
     topics: {
       stored: {
         title: "Cifrado, en este teléfono",
-        text: "Tu perfil, tus productos, listas, tiendas y precios, lo que has escaneado y las alertas.",
+        text: "Tu perfil, tu inventario, tus listas, tiendas y precios, lo que has escaneado y las alertas.",
       },
       untracked: {
         title: "Sin cuenta ni analíticas",
@@ -83,7 +83,7 @@ export const settings: Translation<typeof source> = {
       },
       recalls: {
         title: "RappelConso",
-        text: "Recibe tu dirección IP y devuelve las alertas francesas y sus fotos. Tus productos se comprueban en el teléfono y nunca se envían. Servidores: data.economie.gouv.fr y rappel.conso.gouv.fr.",
+        text: "Recibe tu dirección IP y devuelve las alertas francesas y sus fotos. Tu inventario se comprueba en el teléfono y nunca se envía. Servidores: data.economie.gouv.fr y rappel.conso.gouv.fr.",
       },
     },
     licences: {

@@ -18,7 +18,7 @@ export const startup: Translation<typeof source> = {
     reset: "Empezar de cero",
     confirmTitle: "¿Eliminar los datos bloqueados?",
     confirmMessage:
-      "Tus productos, listas y precios anteriores se eliminarán de este teléfono para siempre.",
+      "Tu inventario, tus listas y tus precios anteriores se eliminarán de este teléfono para siempre.",
     confirm: "Eliminar y empezar de cero",
   },
   crash: {
