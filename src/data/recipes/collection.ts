@@ -10,6 +10,7 @@ import { CUTLETS_AND_STEAKS } from "./mains/cutlets";
 import { FISH_DISHES } from "./mains/fish";
 import { GRATINS } from "./mains/gratins";
 import { PASTA_DISHES } from "./mains/pasta";
+import { PLANT_PROTEIN_DISHES } from "./mains/plantProteins";
 import { PORK_DISHES } from "./mains/pork";
 import { QUICK_SUPPERS } from "./mains/quickSuppers";
 import { RICE_DISHES } from "./mains/rice";
@@ -32,6 +33,7 @@ export const RECIPES_BY_COURSE: Record<Course, RecipeDefinition[]> = {
   main: [
     ...VEGETABLE_STEWS,
     ...VEGETABLE_PAN_DISHES,
+    ...PLANT_PROTEIN_DISHES,
     ...SAVOURY_TARTS,
     ...GRATINS,
     ...PASTA_DISHES,

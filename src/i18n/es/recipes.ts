@@ -103,7 +103,7 @@ export const recipes: Translation<typeof source> = {
   cooked: {
     action: "Lo he cocinado",
     title: "¿Qué se ha acabado?",
-    subtitle: "Lo que marques se quitará de «En casa».",
+    subtitle: "Lo que marques saldrá de tu inventario.",
     keepAll: "No se ha acabado nada",
     confirm_one: "Marcar {{count}} producto como usado",
     confirm_other: "Marcar {{count}} productos como usados",

@@ -58,7 +58,7 @@ export const BREAKFAST_BOWLS: RecipeDefinition[] = [
       {
         en: "Grate the pear coarsely, leaving the core. Stir it with the oats, yogurt and milk.",
         fr: "Râpez grossièrement la poire en laissant le trognon. Mélangez-la aux flocons d’avoine, au yaourt et au lait.",
-        es: "Ralla la pera en grueso, sin llegar al corazón. Mézclala con la avena, el yogur y la leche.",
+        es: "Ralla la pera con el rallador grueso, sin llegar al corazón. Mézclala con la avena, el yogur y la leche.",
       },
       {
         en: "Cover and leave in the fridge for at least 30 minutes, or overnight.",
@@ -90,9 +90,9 @@ export const BREAKFAST_BOWLS: RecipeDefinition[] = [
     ],
     steps: [
       {
-        en: "Rinse the strawberries, then remove their stalks and any damaged parts. Peel and slice the banana.",
-        fr: "Rincez les fraises, puis équeutez-les et retirez les parties abîmées. Épluchez la banane et coupez-la en rondelles.",
-        es: "Lava las fresas y quítales el rabito y las partes dañadas. Pela el plátano y córtalo en rodajas.",
+        en: "Throw away any mouldy strawberries, then rinse and hull the rest. Peel and slice the banana.",
+        fr: "Jetez les fraises moisies, puis rincez et équeutez les autres. Épluchez la banane et coupez-la en rondelles.",
+        es: "Tira las fresas con moho, lava las demás y quítales el rabito. Pela el plátano y córtalo en rodajas.",
       },
       {
         en: "Blend the fruit with the yogurt and milk for 1 minute, until smooth. Drink straight away.",
@@ -162,6 +162,36 @@ export const BREAKFAST_BOWLS: RecipeDefinition[] = [
         en: "Squeeze the oranges into a blender, add the fruit and coconut milk and blend until smooth. Thin with cold water if it is too thick to pour.",
         fr: "Pressez les oranges, versez le jus dans un blender avec les fruits et le lait de coco, et mixez finement. Allongez d’eau froide si le smoothie est trop épais.",
         es: "Exprime las naranjas y tritura el zumo con la fruta y la leche de coco hasta que quede fino. Aligera con agua fría si está muy espeso.",
+      },
+    ],
+  },
+  {
+    id: 141,
+    title: {
+      en: "Overnight oats with banana",
+      fr: "Porridge froid à la banane",
+      es: "Avena nocturna con plátano",
+    },
+    illustration: "bowl",
+    servings: 2,
+    minutes: 245,
+    ingredients: [
+      ["banana", 2, "pcs"],
+      ["plant_milk", 300, "ml"],
+      ["oats", 100, "g"],
+      ["raisins", 30, "g"],
+      ["cinnamon", 0.5, "tsp"],
+    ],
+    steps: [
+      {
+        en: "Mash half the banana in a bowl. Stir in the oats, plant drink, raisins and cinnamon.",
+        fr: "Écrasez la moitié des bananes dans un bol. Ajoutez les flocons d’avoine, la boisson végétale, les raisins secs et la cannelle.",
+        es: "Aplasta la mitad de los plátanos en un bol. Mezcla con la avena, la bebida vegetal, las pasas y la canela.",
+      },
+      {
+        en: "Cover and chill for at least 4 hours, or overnight. Slice the remaining banana on top.",
+        fr: "Couvrez et réservez au moins 4 heures au frais, ou toute la nuit. Ajoutez le reste des bananes en rondelles.",
+        es: "Tapa y deja en la nevera al menos 4 horas, o toda la noche. Sirve con el resto del plátano en rodajas.",
       },
     ],
   },

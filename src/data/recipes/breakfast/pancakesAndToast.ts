@@ -60,8 +60,8 @@ export const PANCAKES_AND_TOAST: RecipeDefinition[] = [
     steps: [
       {
         en: "Mash the bananas with a fork. Beat in the eggs and milk, then the flour and baking powder.",
-        fr: "Écrasez les bananes à la fourchette. Ajoutez les œufs et le lait en battant, puis la farine et la levure.",
-        es: "Chafa los plátanos con un tenedor. Bátelos con los huevos y la leche, y añade la harina y la levadura.",
+        fr: "Écrasez les bananes à la fourchette. Ajoutez les œufs et le lait en battant, puis la farine et la levure chimique.",
+        es: "Aplasta los plátanos con un tenedor. Bátelos con los huevos y la leche, y añade la harina y la levadura química.",
       },
       {
         en: "Melt a little of the butter in a frying pan over medium heat. Drop in spoonfuls of batter and press a few washed blueberries into each.",
@@ -166,7 +166,7 @@ export const PANCAKES_AND_TOAST: RecipeDefinition[] = [
       {
         en: "Halve the avocados, remove the stones and scoop the flesh into a bowl. Mash it roughly with the lime juice and some salt.",
         fr: "Ouvrez les avocats, retirez le noyau et mettez la chair dans un bol. Écrasez-la grossièrement avec le jus de citron vert et du sel.",
-        es: "Abre los aguacates, quita el hueso y pon la pulpa en un cuenco. Cháfala con el zumo de lima y sal, sin deshacerla del todo.",
+        es: "Abre los aguacates, quita el hueso y pon la pulpa en un cuenco. Aplástala con el zumo de lima y sal, sin deshacerla del todo.",
       },
       {
         en: "Spread on the toast, cover with the radishes and finish with the oil and pepper.",

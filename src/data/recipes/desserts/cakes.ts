@@ -25,8 +25,8 @@ export const CAKES: RecipeDefinition[] = [
       },
       {
         en: "Whisk the eggs and sugar for 2 minutes, until pale. Add the yogurt, oil and finely grated lemon zest, then fold in the flour and baking powder.",
-        fr: "Fouettez les œufs et le sucre 2 minutes, jusqu’à ce que le mélange blanchisse. Ajoutez le yaourt, l’huile et le zeste du citron finement râpé, puis incorporez la farine et la levure.",
-        es: "Bate los huevos con el azúcar 2 minutos, hasta que blanqueen. Añade el yogur, el aceite y la ralladura del limón, e incorpora la harina y la levadura.",
+        fr: "Fouettez les œufs et le sucre 2 minutes, jusqu’à ce que le mélange blanchisse. Ajoutez le yaourt, l’huile et le zeste du citron finement râpé, puis incorporez la farine et la levure chimique.",
+        es: "Bate los huevos con el azúcar 2 minutos, hasta que blanqueen. Añade el yogur, el aceite y la ralladura del limón, e incorpora la harina y la levadura química.",
       },
       {
         en: "Pour into the tin and bake for 30 to 35 minutes, until set and a knife comes out clean. Cool before turning out.",
@@ -59,8 +59,8 @@ export const CAKES: RecipeDefinition[] = [
       },
       {
         en: "Mash the bananas, the browner the better. Beat in the butter, sugar and eggs, then fold in the flour, baking powder and cinnamon.",
-        fr: "Écrasez les bananes, les plus mûres possible. Ajoutez en battant le beurre, le sucre et les œufs, puis incorporez la farine, la levure et la cannelle.",
-        es: "Chafa los plátanos, cuanto más maduros mejor. Bátelos con la mantequilla, el azúcar y los huevos, e incorpora la harina, la levadura y la canela.",
+        fr: "Écrasez les bananes, les plus mûres possible. Ajoutez en battant le beurre, le sucre et les œufs, puis incorporez la farine, la levure chimique et la cannelle.",
+        es: "Aplasta los plátanos, cuanto más maduros mejor. Bátelos con la mantequilla, el azúcar y los huevos, e incorpora la harina, la levadura química y la canela.",
       },
       {
         en: "Bake in the tin for 50 to 55 minutes, until set and a skewer comes out clean. Cover with foil if the top darkens early.",
@@ -153,7 +153,7 @@ export const CAKES: RecipeDefinition[] = [
     ],
     steps: [
       {
-        en: "Heat the oven to 180 °C and butter a 26 cm baking dish. Wash and stone the cherries and spread them in it.",
+        en: "Heat the oven to 180 °C and butter a 26 cm baking dish. Wash and stone the cherryes and spread them in it.",
         fr: "Préchauffez le four à 180 °C et beurrez un plat de 26 cm. Lavez et dénoyautez les cerises, puis répartissez-les dedans.",
         es: "Precalienta el horno a 180 °C y unta con la mantequilla una fuente de 26 cm. Lava y deshuesa las cerezas y repártelas dentro.",
       },

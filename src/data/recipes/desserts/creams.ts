@@ -30,9 +30,9 @@ export const CREAM_DESSERTS: RecipeDefinition[] = [
         es: "Cuece 40 minutos a fuego muy suave, removiendo a menudo, hasta que el arroz esté tierno y cremoso. Añade el azúcar y cuece 5 minutos más.",
       },
       {
-        en: "Remove the zest, pour into bowls and dust with the cinnamon. Eat warm, or refrigerate within 1 hour and eat by the next day.",
-        fr: "Retirez le zeste, versez dans des coupes et saupoudrez de cannelle. Dégustez tiède, ou placez au réfrigérateur dans un délai de 1 heure et consommez d’ici le lendemain.",
-        es: "Retira la piel, reparte en cuencos y espolvorea con la canela. Tómalo templado, o refrigéralo en menos de 1 hora y consúmelo como tarde al día siguiente.",
+        en: "Remove the zest, pour into bowls and dust with the cinnamon. Eat warm, or refrigerate within the hour and eat by the next day.",
+        fr: "Retirez le zeste, versez dans des coupes et saupoudrez de cannelle. Dégustez tiède, ou placez au réfrigérateur dans l’heure et consommez d’ici le lendemain.",
+        es: "Retira la piel, reparte en cuencos y espolvorea con la canela. Tómalo templado, o refrigéralo antes de una hora y consúmelo como muy tarde al día siguiente.",
       },
     ],
   },
@@ -127,7 +127,7 @@ export const CREAM_DESSERTS: RecipeDefinition[] = [
       },
       {
         en: "Drizzle with half the honey and roast for 15 minutes. Add the chopped almonds for 5 minutes more, until the fruit is soft.",
-        fr: "Arrosez de la moitié du miel et enfournez 15 minutes. Ajoutez les amandes concassées pour 5 minutes de plus, jusqu’à ce que les fruits soient tendres.",
+        fr: "Arrosez de la moitié du miel et enfournez 15 minutes. Ajoutez les amandes concassées et poursuivez 5 minutes, jusqu’à ce que les fruits soient tendres.",
         es: "Riega con la mitad de la miel y asa 15 minutos. Añade las almendras picadas y asa 5 minutos más, hasta que la fruta esté blanda.",
       },
       {

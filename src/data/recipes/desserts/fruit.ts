@@ -62,7 +62,7 @@ export const FRUIT_DESSERTS: RecipeDefinition[] = [
       {
         en: "Mash or blend. Eat warm, or keep in the fridge for up to 3 days.",
         fr: "Écrasez ou mixez. Dégustez tiède, ou conservez jusqu’à 3 jours au réfrigérateur.",
-        es: "Cháfala o tritúrala. Tómala templada o guárdala en la nevera hasta 3 días.",
+        es: "Aplástala o tritúrala. Tómala templada o guárdala en la nevera hasta 3 días.",
       },
     ],
   },
@@ -137,7 +137,7 @@ export const FRUIT_DESSERTS: RecipeDefinition[] = [
     title: {
       en: "Poached stone fruit with clementine",
       fr: "Fruits à noyau pochés à la clémentine",
-      es: "Fruta de hueso escalfada con mandarina",
+      es: "Fruta de hueso en almíbar de mandarina",
     },
     illustration: "sundae",
     servings: 4,
@@ -157,9 +157,9 @@ export const FRUIT_DESSERTS: RecipeDefinition[] = [
         es: "Exprime las mandarinas en una cazuela ancha, añade el agua y el azúcar y cuece 3 minutos.",
       },
       {
-        en: "Wash, halve and stone all the fruit. Poach it gently in the syrup for 6 to 8 minutes, until soft but still whole.",
-        fr: "Lavez tous les fruits, ouvrez-les et dénoyautez-les. Pochez-les doucement dans le sirop 6 à 8 minutes : ils doivent être tendres sans se défaire.",
-        es: "Lava, parte y deshuesa toda la fruta. Escálfala a fuego suave en el almíbar de 6 a 8 minutos, hasta que esté blanda pero entera.",
+        en: "Wash, halve and stone the apricots, plums and cherries. Poach them gently in the syrup for 6 to 8 minutes, until soft but still whole.",
+        fr: "Lavez les abricots, les prunes et les cerises, ouvrez-les et dénoyautez-les. Pochez-les doucement dans le sirop 6 à 8 minutes : ils doivent être tendres sans se défaire.",
+        es: "Lava, parte y deshuesa los albaricoques, las ciruelas y las cerezas. Cuécelos a fuego suave en el almíbar de 6 a 8 minutos, hasta que estén blandos pero enteros.",
       },
       {
         en: "Lift the fruit into bowls. Boil the syrup for 3 minutes to thicken it and pour it on top.",

@@ -29,7 +29,7 @@ export const BEEF_AND_LAMB_DISHES: RecipeDefinition[] = [
       {
         en: "Soften the sliced onions and carrots in the casserole for 5 minutes. Return the meat and stir in the flour.",
         fr: "Faites revenir les oignons et les carottes émincés 5 minutes dans la cocotte. Remettez la viande et saupoudrez de farine en remuant.",
-        es: "Pocha en la cazuela las cebollas y las zanahorias en rodajas 5 minutos. Devuelve la carne y rehoga la harina.",
+        es: "Pocha en la cazuela las cebollas y las zanahorias en rodajas 5 minutos. Vuelve a poner la carne, añade la harina y rehógala.",
       },
       {
         en: "Add the wine, water, bay and a little salt. Cover and simmer very gently for 2 hours, stirring now and then.",
@@ -37,9 +37,9 @@ export const BEEF_AND_LAMB_DISHES: RecipeDefinition[] = [
         es: "Añade el vino, el agua, el laurel y un poco de sal. Tapa y guisa 2 horas a fuego muy suave, removiendo de vez en cuando.",
       },
       {
-        en: "Add the quartered mushrooms and cook uncovered for 40 minutes, until the beef is cooked through and falls apart under a fork.",
-        fr: "Ajoutez les champignons en quartiers et poursuivez 40 minutes à découvert, jusqu’à ce que la viande soit bien cuite et se défasse à la fourchette.",
-        es: "Agrega los champiñones en cuartos y cuece destapado 40 minutos, hasta que la carne esté bien hecha y se deshaga con el tenedor.",
+        en: "Remove the bay, add the quartered mushrooms and cook uncovered for 40 minutes, until the beef is cooked through and falls apart under a fork.",
+        fr: "Retirez le laurier, ajoutez les champignons en quartiers et poursuivez 40 minutes à découvert, jusqu’à ce que la viande soit bien cuite et se défasse à la fourchette.",
+        es: "Retira el laurel, agrega los champiñones en cuartos y cuece destapado 40 minutos, hasta que la carne esté bien hecha y se deshaga con el tenedor.",
       },
     ],
   },
@@ -69,8 +69,8 @@ export const BEEF_AND_LAMB_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Add the sliced carrots and leek, cover and simmer for 75 minutes. Add the quartered mushrooms for 15 minutes more, until the meat is tender, then strain and keep the broth.",
-        fr: "Ajoutez les carottes et le poireau en rondelles, couvrez et laissez frémir 75 minutes. Ajoutez les champignons en quartiers pour 15 minutes, jusqu’à ce que la viande soit tendre, puis égouttez en gardant le bouillon.",
-        es: "Añade las zanahorias y el puerro en rodajas, tapa y cuece 75 minutos. Agrega los champiñones en cuartos 15 minutos más, hasta que la carne esté tierna, y cuela guardando el caldo.",
+        fr: "Ajoutez les carottes et le poireau en rondelles, couvrez et laissez frémir 75 minutes. Ajoutez les champignons en quartiers et poursuivez 15 minutes, jusqu’à ce que la viande soit tendre, puis égouttez en gardant le bouillon.",
+        es: "Añade las zanahorias y el puerro en rodajas, tapa y cuece 75 minutos. Agrega los champiñones en cuartos y cuece 15 minutos más, hasta que la carne esté tierna, y cuela guardando el caldo.",
       },
       {
         en: "Cook the butter and flour in the casserole for 1 minute. Whisk in about two thirds of the broth and simmer for 5 minutes, until it coats a spoon.",
@@ -193,7 +193,7 @@ export const BEEF_AND_LAMB_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Add the carrots in thick slices and cook for 25 minutes. Add the halved, stoned apricots for 10 minutes more, uncovered, until the lamb is very tender.",
-        fr: "Ajoutez les carottes en grosses rondelles et poursuivez 25 minutes. Ajoutez les abricots ouverts et dénoyautés pour 10 minutes à découvert, jusqu’à ce que l’agneau soit fondant.",
+        fr: "Ajoutez les carottes en grosses rondelles et poursuivez 25 minutes. Ajoutez les abricots ouverts et dénoyautés et poursuivez 10 minutes à découvert, jusqu’à ce que l’agneau soit fondant.",
         es: "Agrega las zanahorias en rodajas gruesas y cuece 25 minutos. Añade los albaricoques partidos y deshuesados y cuece 10 minutos más sin tapar, hasta que el cordero esté muy tierno.",
       },
       {

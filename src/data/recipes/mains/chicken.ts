@@ -81,7 +81,7 @@ export const CHICKEN_DISHES: RecipeDefinition[] = [
       {
         en: "Return the chicken, cover and simmer for 35 minutes, until it is 74 °C near the bone and no longer pink.",
         fr: "Remettez le poulet, couvrez et laissez mijoter 35 minutes, jusqu’à ce qu’il atteigne 74 °C près de l’os et ne soit plus rosé.",
-        es: "Devuelve el pollo, tapa y guisa 35 minutos, hasta que alcance 74 °C junto al hueso y no esté rosado.",
+        es: "Vuelve a poner el pollo, tapa y guisa 35 minutos, hasta que alcance 74 °C junto al hueso y no esté rosado.",
       },
     ],
   },
@@ -116,9 +116,9 @@ export const CHICKEN_DISHES: RecipeDefinition[] = [
         es: "Sala el pollo y fríelo en el mismo aceite 15 minutos, dándole vueltas, hasta que esté bien dorado.",
       },
       {
-        en: "Add the garlic, bay and wine. Simmer half covered for 20 minutes, until the chicken is 74 °C near the bone and no longer pink, then sprinkle with the chopped parsley.",
-        fr: "Ajoutez l’ail, le laurier et le vin. Laissez mijoter 20 minutes à demi couvert, jusqu’à ce que le poulet atteigne 74 °C près de l’os et ne soit plus rosé, puis parsemez de persil haché.",
-        es: "Añade los ajos, el laurel y el vino. Cuece 20 minutos a medio tapar, hasta que el pollo alcance 74 °C junto al hueso y no esté rosado, y espolvorea con el perejil picado.",
+        en: "Off the heat, as it will spit, add the garlic, bay and wine. Simmer half covered for 20 minutes, until the chicken is 74 °C near the bone and no longer pink, then sprinkle with the chopped parsley.",
+        fr: "Hors du feu, pour éviter les projections, ajoutez l’ail, le laurier et le vin. Laissez mijoter 20 minutes à demi couvert, jusqu’à ce que le poulet atteigne 74 °C près de l’os et ne soit plus rosé, puis parsemez de persil haché.",
+        es: "Fuera del fuego, porque salpica, añade los ajos, el laurel y el vino. Cuece 20 minutos a medio tapar, hasta que el pollo alcance 74 °C junto al hueso y no esté rosado, y espolvorea con el perejil picado.",
       },
     ],
   },
@@ -158,7 +158,7 @@ export const CHICKEN_DISHES: RecipeDefinition[] = [
       {
         en: "Simmer for 15 minutes, until the chicken is 74 °C inside and no longer pink. Meanwhile, boil the rice as the pack says.",
         fr: "Laissez mijoter 15 minutes, jusqu’à ce que le poulet atteigne 74 °C à cœur et ne soit plus rosé. Pendant ce temps, faites cuire le riz comme indiqué sur le paquet.",
-        es: "Cuece 15 minutos, hasta que el pollo alcance 74 °C por dentro y no esté rosado. Mientras, cuece el arroz según el paquete.",
+        es: "Cuece 15 minutos, hasta que el pollo alcance 74 °C por dentro y no esté rosado. Mientras, cuece el arroz como indique el paquete.",
       },
       {
         en: "Stir in the yogurt off the heat, so that it does not split, and serve with the rice.",
@@ -189,7 +189,7 @@ export const CHICKEN_DISHES: RecipeDefinition[] = [
       {
         en: "Slice the deseeded peppers and the onion. Mash the avocado with half the lime juice and some salt.",
         fr: "Émincez les poivrons épépinés et l’oignon. Écrasez l’avocat avec la moitié du jus de citron vert et du sel.",
-        es: "Corta en tiras los pimientos sin semillas y la cebolla. Chafa el aguacate con la mitad del zumo de lima y sal.",
+        es: "Corta en tiras los pimientos sin semillas y la cebolla. Aplasta el aguacate con la mitad del zumo de lima y sal.",
       },
       {
         en: "Cut the chicken into strips and coat them in the paprika, cumin, oil and some salt.",

@@ -34,7 +34,7 @@ export const CUTLETS_AND_STEAKS: RecipeDefinition[] = [
       {
         en: "Add the cream, return the turkey and simmer for 6 minutes, until it is 74 °C inside and no longer pink.",
         fr: "Versez la crème, remettez la dinde et laissez mijoter 6 minutes, jusqu’à ce qu’elle atteigne 74 °C à cœur et ne soit plus rosée.",
-        es: "Añade la nata, devuelve el pavo y cuece 6 minutos, hasta que alcance 74 °C por dentro y no esté rosado.",
+        es: "Añade la nata, vuelve a poner el pavo y cuece 6 minutos, hasta que alcance 74 °C por dentro y no esté rosado.",
       },
     ],
   },
@@ -145,7 +145,7 @@ export const CUTLETS_AND_STEAKS: RecipeDefinition[] = [
       },
       {
         en: "Rest the meat for 3 minutes while you toss the beans in its pan. Serve with the shallots on top.",
-        fr: "Laissez reposer la viande 3 minutes pendant que vous faites sauter les haricots dans sa poêle. Servez couvert d’échalotes.",
+        fr: "Laissez reposer la viande 3 minutes pendant que vous faites sauter les haricots dans sa poêle. Servez la viande nappée d’échalotes.",
         es: "Deja reposar la carne 3 minutos mientras salteas las judías en la misma sartén. Sirve con las chalotas por encima.",
       },
     ],
@@ -174,7 +174,7 @@ export const CUTLETS_AND_STEAKS: RecipeDefinition[] = [
       {
         en: "Cut the broccoli into small florets. Boil the noodles as the pack says, adding the broccoli for the last 3 minutes, and drain.",
         fr: "Détaillez le brocoli en petites fleurettes. Faites cuire les nouilles comme indiqué sur le paquet, en ajoutant le brocoli pour les 3 dernières minutes, et égouttez.",
-        es: "Separa el brócoli en ramilletes pequeños. Cuece los fideos según el paquete, añadiendo el brócoli en los últimos 3 minutos, y escurre.",
+        es: "Separa el brócoli en ramilletes pequeños. Cuece los fideos como indique el paquete, añadiendo el brócoli en los últimos 3 minutos, y escurre.",
       },
       {
         en: "Slice the beef thinly across the grain. Stir-fry it in the oil over high heat for 3 minutes, until browned on every side.",

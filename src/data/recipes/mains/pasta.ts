@@ -29,7 +29,7 @@ export const PASTA_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Meanwhile, fry the sliced mushrooms in the oil over high heat for 6 minutes, until browned. Add the chopped garlic for 1 minute.",
-        fr: "Pendant ce temps, faites dorer les champignons émincés dans l’huile 6 minutes à feu vif. Ajoutez l’ail haché pour 1 minute.",
+        fr: "Pendant ce temps, faites dorer les champignons émincés dans l’huile 6 minutes à feu vif. Ajoutez l’ail haché et remuez 1 minute.",
         es: "Mientras, dora los champiñones laminados en el aceite 6 minutos a fuego fuerte. Añade el ajo picado y sofríe 1 minuto.",
       },
       {
@@ -124,7 +124,7 @@ export const PASTA_DISHES: RecipeDefinition[] = [
     title: {
       en: "Pasta with cherry tomatoes and basil",
       fr: "Pâtes aux tomates cerises et au basilic",
-      es: "Pasta con tomates cherri y albahaca",
+      es: "Pasta con tomates cherry y albahaca",
     },
     illustration: "pasta",
     servings: 2,

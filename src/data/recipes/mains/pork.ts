@@ -36,7 +36,7 @@ export const PORK_DISHES: RecipeDefinition[] = [
       {
         en: "Add the vinegar, water and thyme and return the chops. Cover and simmer for 6 to 8 minutes, until the meat is 71 °C inside and its juices run clear.",
         fr: "Ajoutez le vinaigre, l’eau et le thym, puis remettez les côtes. Couvrez et laissez mijoter 6 à 8 minutes, jusqu’à ce que la viande atteigne 71 °C à cœur et que son jus soit clair.",
-        es: "Añade el vinagre, el agua y el tomillo y devuelve las chuletas. Tapa y cuece de 6 a 8 minutos, hasta que la carne alcance 71 °C por dentro y el jugo salga claro.",
+        es: "Añade el vinagre, el agua y el tomillo y vuelve a poner las chuletas. Tapa y cuece de 6 a 8 minutos, hasta que la carne alcance 71 °C por dentro y el jugo salga claro.",
       },
     ],
   },
@@ -67,7 +67,7 @@ export const PORK_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Brown the pork in the oil over high heat for 2 minutes a side. Lower the heat, add the shallots for 3 minutes, then the water, scraping the pan.",
-        fr: "Saisissez la viande dans l’huile 2 minutes par face à feu vif. Baissez le feu, ajoutez les échalotes pour 3 minutes, puis l’eau en grattant les sucs.",
+        fr: "Saisissez la viande dans l’huile 2 minutes par face à feu vif. Baissez le feu, faites revenir les échalotes 3 minutes, puis versez l’eau en grattant les sucs.",
         es: "Dora la carne en el aceite a fuego fuerte 2 minutos por lado. Baja el fuego, pocha las chalotas 3 minutos y añade el agua, rascando el fondo.",
       },
       {
@@ -109,9 +109,9 @@ export const PORK_DISHES: RecipeDefinition[] = [
         es: "Sofríe en esa grasa la cebolla picada y las zanahorias en rodajas 5 minutos. Añade las lentejas lavadas, el laurel y el agua, tapa y cuece 15 minutos.",
       },
       {
-        en: "Return the sausages and simmer for 20 minutes, until the lentils are tender and the sausages are 71 °C inside. Add salt at the end.",
-        fr: "Remettez les saucisses et poursuivez 20 minutes, jusqu’à ce que les lentilles soient tendres et les saucisses à 71 °C à cœur. Salez à la fin.",
-        es: "Devuelve las salchichas y cuece 20 minutos, hasta que las lentejas estén tiernas y las salchichas alcancen 71 °C por dentro. Sala al final.",
+        en: "Return the sausages and simmer for 20 minutes, until the lentils are tender and the sausages are 71 °C inside. Remove the bay and add salt.",
+        fr: "Remettez les saucisses et poursuivez 20 minutes, jusqu’à ce que les lentilles soient tendres et les saucisses à 71 °C à cœur. Retirez le laurier et salez.",
+        es: "Vuelve a poner las salchichas y cuece 20 minutos, hasta que las lentejas estén tiernas y las salchichas alcancen 71 °C por dentro. Retira el laurel y sala.",
       },
     ],
   },
@@ -140,7 +140,7 @@ export const PORK_DISHES: RecipeDefinition[] = [
     steps: [
       {
         en: "Chop the onion, garlic and deseeded pepper and soften them in the oil over medium heat for 8 minutes. Add the sliced chorizo for 2 minutes.",
-        fr: "Hachez l’oignon, l’ail et le poivron épépiné et faites-les fondre dans l’huile 8 minutes à feu moyen. Ajoutez le chorizo en rondelles pour 2 minutes.",
+        fr: "Hachez l’oignon, l’ail et le poivron épépiné et faites-les fondre dans l’huile 8 minutes à feu moyen. Ajoutez le chorizo en rondelles et faites-le revenir 2 minutes.",
         es: "Pica la cebolla, el ajo y el pimiento sin semillas y póchalos en el aceite 8 minutos a fuego medio. Añade el chorizo en rodajas y rehoga 2 minutos.",
       },
       {
@@ -149,9 +149,9 @@ export const PORK_DISHES: RecipeDefinition[] = [
         es: "Pela las patatas y cháscalas para que su almidón espese el caldo. Rehógalas con el pimentón.",
       },
       {
-        en: "Add the water, bay and some salt. Simmer for 30 minutes, until the potatoes are soft and the chorizo is cooked through.",
-        fr: "Ajoutez l’eau, le laurier et du sel. Laissez mijoter 30 minutes, jusqu’à ce que les pommes de terre soient fondantes et le chorizo bien cuit.",
-        es: "Agrega el agua, el laurel y sal. Cuece 30 minutos, hasta que las patatas estén tiernas y el chorizo, bien hecho.",
+        en: "Add the water, bay and some salt. Simmer for 30 minutes, until the potatoes are soft and the chorizo is cooked through, then remove the bay.",
+        fr: "Ajoutez l’eau, le laurier et du sel. Laissez mijoter 30 minutes, jusqu’à ce que les pommes de terre soient fondantes et le chorizo bien cuit, puis retirez le laurier.",
+        es: "Agrega el agua, el laurel y sal. Cuece 30 minutos, hasta que las patatas estén tiernas y el chorizo, bien hecho, y retira el laurel.",
       },
     ],
   },

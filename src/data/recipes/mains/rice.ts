@@ -112,7 +112,7 @@ export const RICE_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Fry the cleaned, sliced squid in the oil in a very wide pan for 4 minutes. Add the chopped garlic, paprika and grated tomatoes for 4 minutes more.",
-        fr: "Faites revenir les calamars nettoyés et émincés dans l’huile 4 minutes dans une très grande poêle. Ajoutez l’ail haché, le paprika et les tomates râpées pour 4 minutes de plus.",
+        fr: "Faites revenir les calamars nettoyés et émincés dans l’huile 4 minutes dans une très grande poêle. Ajoutez l’ail haché, le paprika et les tomates râpées, et poursuivez 4 minutes.",
         es: "Sofríe el calamar limpio y troceado con el aceite en una paellera 4 minutos. Añade el ajo picado, el pimentón y los tomates rallados y sigue 4 minutos más.",
       },
       {
@@ -147,7 +147,7 @@ export const RICE_DISHES: RecipeDefinition[] = [
       {
         en: "Boil the rice as the pack says, adding the finely diced carrot and the peas for the last 5 minutes. Drain and spread out to steam dry for 5 minutes.",
         fr: "Faites cuire le riz comme indiqué sur le paquet, en ajoutant la carotte en petits dés et les petits pois pour les 5 dernières minutes. Égouttez, étalez et laissez sécher 5 minutes.",
-        es: "Cuece el arroz según el paquete y añade la zanahoria en daditos y los guisantes en los últimos 5 minutos. Escurre, extiende y deja secar 5 minutos.",
+        es: "Cuece el arroz como indique el paquete y añade la zanahoria en daditos y los guisantes en los últimos 5 minutos. Escurre, extiende y deja secar 5 minutos.",
       },
       {
         en: "Scramble the beaten eggs in half the oil in a large pan until set, then push them to one side.",

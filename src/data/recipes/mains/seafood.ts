@@ -91,7 +91,7 @@ export const SEAFOOD_DISHES: RecipeDefinition[] = [
       {
         en: "Boil the rice as the pack says. Meanwhile, soften the chopped onion in the oil for 5 minutes and stir in the grated ginger and curry powder.",
         fr: "Faites cuire le riz comme indiqué sur le paquet. Pendant ce temps, faites fondre l’oignon haché dans l’huile 5 minutes, puis ajoutez le gingembre râpé et le curry.",
-        es: "Cuece el arroz según el paquete. Mientras, pocha la cebolla picada en el aceite 5 minutos y añade el jengibre rallado y el curry.",
+        es: "Cuece el arroz como indique el paquete. Mientras, pocha la cebolla picada en el aceite 5 minutos y añade el jengibre rallado y el curry.",
       },
       {
         en: "Add the coconut milk and some salt and simmer for 5 minutes.",
@@ -168,7 +168,7 @@ export const SEAFOOD_DISHES: RecipeDefinition[] = [
       {
         en: "Drain the sardines, lift out their backbones and mash them with a fork.",
         fr: "Égouttez les sardines, retirez l’arête centrale et écrasez-les à la fourchette.",
-        es: "Escurre las sardinas, quítales la espina y cháfalas con un tenedor.",
+        es: "Escurre las sardinas, quítales la espina y aplástalas con un tenedor.",
       },
       {
         en: "Mix in the cream cheese, snipped chives, some pepper and lemon juice to taste.",

@@ -146,13 +146,13 @@ export const SAVOURY_TARTS: RecipeDefinition[] = [
       },
       {
         en: "Crush the drained tomatoes with the oregano and some salt. Roll out the dough on baking paper and spread them over it, leaving a rim.",
-        fr: "Écrasez les tomates égouttées avec l’origan et du sel. Étalez la pâte sur du papier cuisson et nappez-la en laissant un bord.",
-        es: "Chafa el tomate escurrido con el orégano y sal. Extiende la masa sobre papel de horno y úntala dejando un borde.",
+        fr: "Écrasez les tomates égouttées avec l’origan et du sel. Étalez la pâte sur du papier cuisson et nappez-la de tomate en laissant un bord.",
+        es: "Aplasta el tomate escurrido con el orégano y sal. Extiende la masa sobre papel de horno y úntala con el tomate, dejando un borde.",
       },
       {
-        en: "Add the mozzarella, slide onto the hot tray and bake for 10 to 12 minutes, until the crust browns. Finish with the basil and oil.",
-        fr: "Ajoutez la mozzarella, glissez sur la plaque chaude et enfournez 10 à 12 minutes, jusqu’à ce que la croûte dore. Terminez par le basilic et l’huile.",
-        es: "Añade la mozzarella, deslízala a la bandeja caliente y hornea de 10 a 12 minutos, hasta que el borde se dore. Termina con la albahaca y el aceite.",
+        en: "Add the mozzarella, slide the pizza onto the hot tray and bake for 10 to 12 minutes, until the crust browns. Finish with the basil and oil.",
+        fr: "Ajoutez la mozzarella, glissez la pizza sur la plaque chaude et enfournez 10 à 12 minutes, jusqu’à ce que la croûte dore. Terminez par le basilic et l’huile.",
+        es: "Añade la mozzarella, desliza la pizza sobre la bandeja caliente y hornea de 10 a 12 minutos, hasta que el borde se dore. Termina con la albahaca y el aceite.",
       },
     ],
   },

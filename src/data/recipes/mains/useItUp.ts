@@ -31,9 +31,9 @@ export const USE_IT_UP_DISHES: RecipeDefinition[] = [
         es: "Enciende el grill. Bate los huevos con la menta picada y pimienta, viértelos en la sartén y desmenuza el feta por encima.",
       },
       {
-        en: "Cook over low heat for 6 minutes, then grill for 3 to 4 minutes, until puffed and set in the middle.",
-        fr: "Laissez cuire 6 minutes à feu doux, puis passez 3 à 4 minutes sous le gril, jusqu’à ce que la frittata soit gonflée et prise au centre.",
-        es: "Cocina 6 minutos a fuego suave y gratina de 3 a 4 minutos, hasta que suba y cuaje en el centro.",
+        en: "Cook over low heat for 6 minutes, then grill for 3 to 4 minutes, until puffed and set in the middle. Take the pan out with an oven glove.",
+        fr: "Laissez cuire 6 minutes à feu doux, puis passez 3 à 4 minutes sous le gril, jusqu’à ce que la frittata soit gonflée et prise au centre. Sortez la poêle avec une manique.",
+        es: "Cocina 6 minutos a fuego suave y gratina de 3 a 4 minutos, hasta que suba y cuaje en el centro. Saca la sartén con una manopla.",
       },
     ],
   },
@@ -174,7 +174,7 @@ export const USE_IT_UP_DISHES: RecipeDefinition[] = [
       {
         en: "Boil the noodles as the pack says, rinse and drain them. Shred the cabbage and cut the carrot into matchsticks.",
         fr: "Faites cuire les nouilles comme indiqué sur le paquet, rincez-les et égouttez-les. Émincez le chou et taillez la carotte en bâtonnets.",
-        es: "Cuece los fideos según el paquete, enjuágalos y escúrrelos. Corta la col en tiras y la zanahoria en bastoncitos.",
+        es: "Cuece los fideos como indique el paquete, enjuágalos y escúrrelos. Corta el repollo en tiras y la zanahoria en bastoncitos.",
       },
       {
         en: "Dry and cube the tofu and brown it in the oil over high heat for 5 minutes. Add the vegetables and toss for 4 minutes.",

@@ -65,7 +65,7 @@ export const VEGETABLE_PAN_DISHES: RecipeDefinition[] = [
       },
       {
         en: "Soften the onion and peppers in most of the oil over medium heat for 12 minutes. Add the courgettes for 8 minutes more.",
-        fr: "Faites fondre l’oignon et les poivrons 12 minutes à feu moyen dans la plus grande partie de l’huile. Ajoutez les courgettes pour 8 minutes de plus.",
+        fr: "Faites fondre l’oignon et les poivrons 12 minutes à feu moyen dans la plus grande partie de l’huile. Ajoutez les courgettes et poursuivez 8 minutes.",
         es: "Pocha la cebolla y los pimientos en casi todo el aceite 12 minutos a fuego medio. Añade los calabacines y sigue 8 minutos más.",
       },
       {
@@ -106,7 +106,7 @@ export const VEGETABLE_PAN_DISHES: RecipeDefinition[] = [
       {
         en: "Boil the rice as the pack says. Meanwhile, pat the tofu dry, cube it and roll it in the cornflour.",
         fr: "Faites cuire le riz comme indiqué sur le paquet. Pendant ce temps, épongez le tofu, coupez-le en cubes et roulez-le dans la fécule.",
-        es: "Cuece el arroz según el paquete. Mientras, seca el tofu, córtalo en dados y rebózalo en la maicena.",
+        es: "Cuece el arroz como indique el paquete. Mientras, seca el tofu, córtalo en dados y rebózalo en la maicena.",
       },
       {
         en: "Fry the tofu in the oil over medium-high heat for 6 minutes, turning it until crisp, then lift it out.",
@@ -121,7 +121,7 @@ export const VEGETABLE_PAN_DISHES: RecipeDefinition[] = [
       {
         en: "Return the tofu, toss with the soy sauce and serve on the rice, sprinkled with the sesame seeds.",
         fr: "Remettez le tofu, enrobez de sauce soja et servez sur le riz, parsemé de sésame.",
-        es: "Devuelve el tofu, mezcla con la salsa de soja y sirve sobre el arroz con el sésamo por encima.",
+        es: "Vuelve a poner el tofu, mezcla con la salsa de soja y sirve sobre el arroz con el sésamo por encima.",
       },
     ],
   },

@@ -37,7 +37,7 @@ export const VEGETABLE_STEWS: RecipeDefinition[] = [
       {
         en: "Return the browned vegetables and simmer uncovered for 30 minutes, stirring now and then, until soft and no longer watery.",
         fr: "Remettez les légumes dorés et laissez mijoter 30 minutes à découvert, en remuant de temps en temps, jusqu’à ce que le jus ait réduit.",
-        es: "Devuelve las verduras doradas y cocina sin tapar 30 minutos, removiendo de vez en cuando, hasta que estén tiernas y sin caldo.",
+        es: "Vuelve a poner las verduras doradas y cocina sin tapar 30 minutos, removiendo de vez en cuando, hasta que estén tiernas y sin caldo.",
       },
     ],
   },
@@ -76,7 +76,7 @@ export const VEGETABLE_STEWS: RecipeDefinition[] = [
       },
       {
         en: "Wilt the washed spinach in the same pan. Add the drained cooked chickpeas, the paste and some salt, and simmer for 10 minutes.",
-        fr: "Faites tomber les épinards lavés dans la même sauteuse. Ajoutez les pois chiches cuits égouttés, la pâte et du sel, puis laissez mijoter 10 minutes.",
+        fr: "Faites tomber les épinards lavés dans la même sauteuse. Ajoutez les pois chiches cuits égouttés, la préparation pilée et du sel, puis laissez mijoter 10 minutes.",
         es: "Rehoga las espinacas lavadas en la misma sartén. Añade los garbanzos cocidos y escurridos, el majado y sal, y cocina 10 minutos a fuego suave.",
       },
     ],
@@ -117,7 +117,7 @@ export const VEGETABLE_STEWS: RecipeDefinition[] = [
       {
         en: "Cover and simmer for 20 minutes, until a knife slides into the vegetables. Meanwhile, boil the rice as the pack says, and serve together.",
         fr: "Couvrez et laissez mijoter 20 minutes, jusqu’à ce qu’un couteau s’enfonce sans résistance. Pendant ce temps, faites cuire le riz comme indiqué sur le paquet et servez ensemble.",
-        es: "Tapa y cuece 20 minutos, hasta que las verduras se dejen pinchar. Mientras, cuece el arroz según el paquete y sírvelo como guarnición.",
+        es: "Tapa y cuece 20 minutos, hasta que las verduras se dejen pinchar. Mientras, cuece el arroz como indique el paquete y sírvelo como guarnición.",
       },
     ],
   },

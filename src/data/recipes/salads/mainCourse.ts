@@ -56,8 +56,8 @@ export const MAIN_COURSE_SALADS: RecipeDefinition[] = [
     steps: [
       {
         en: "Peel the potatoes and carrots and cut them into 1 cm dice. Boil in salted water for 8 minutes, add the peas for 4 minutes more and drain.",
-        fr: "Épluchez les pommes de terre et les carottes et coupez-les en dés de 1 cm. Faites-les cuire 8 minutes à l’eau salée, ajoutez les petits pois pour 4 minutes et égouttez.",
-        es: "Pela las patatas y las zanahorias y córtalas en dados de 1 cm. Cuécelas 8 minutos en agua con sal, añade los guisantes 4 minutos más y escurre.",
+        fr: "Épluchez les pommes de terre et les carottes et coupez-les en dés de 1 cm. Faites-les cuire 8 minutes à l’eau salée, ajoutez les petits pois, poursuivez 4 minutes et égouttez.",
+        es: "Pela las patatas y las zanahorias y córtalas en dados de 1 cm. Cuécelas 8 minutos en agua con sal, añade los guisantes, cuece 4 minutos más y escurre.",
       },
       {
         en: "Meanwhile, boil the eggs for 10 minutes until hard, then cool, peel and chop them.",

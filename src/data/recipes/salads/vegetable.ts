@@ -132,7 +132,7 @@ export const VEGETABLE_SALADS: RecipeDefinition[] = [
     ],
     steps: [
       {
-        en: "Cut out the cabbage’s core and shred the leaves finely. Squeeze them with the vinegar and some salt and leave for 15 minutes.",
+        en: "Cut out the cabbage’s core and shred the leaves finely. Scrunch them with the vinegar and some salt and leave for 15 minutes.",
         fr: "Retirez le trognon du chou et émincez finement les feuilles. Malaxez-les avec le vinaigre et du sel, puis laissez reposer 15 minutes.",
         es: "Quita el tronco de la lombarda y corta las hojas muy finas. Masajéalas con el vinagre y sal y déjalas 15 minutos.",
       },

@@ -47,7 +47,7 @@ export const VEGETABLE_SIDES: RecipeDefinition[] = [
     ingredients: [
       ["potato", 900, "g"],
       ["onion", 0.5, "pcs"],
-      ["paprika", 3, "tsp"],
+      ["paprika", 1, "tbsp"],
       ["chilli_flakes", 1, "pinch"],
       ["cornflour", 1, "tbsp"],
       ["wine_vinegar", 1, "tsp"],
@@ -162,11 +162,11 @@ export const VEGETABLE_SIDES: RecipeDefinition[] = [
       {
         en: "Peel and quarter the potatoes, and core and chop the cabbage. Boil them together in salted water for 25 minutes, then drain very well and mash roughly.",
         fr: "Épluchez les pommes de terre et coupez-les en quartiers, puis émincez le chou sans son trognon. Faites-les cuire ensemble 25 minutes à l’eau salée, égouttez très soigneusement et écrasez grossièrement.",
-        es: "Pela y trocea las patatas, y corta la col sin el tronco. Cuécelas juntas 25 minutos en agua con sal, escúrrelas muy bien y cháfalas con un tenedor.",
+        es: "Pela y trocea las patatas, y corta el repollo sin el tronco. Cuécelos juntos 25 minutos en agua con sal, escúrrelos muy bien y aplástalos con un tenedor.",
       },
       {
         en: "Fry the lardons in the oil over medium heat for 5 minutes, until cooked through. Add the chopped garlic for 1 minute.",
-        fr: "Faites rissoler les lardons dans l’huile 5 minutes à feu moyen, jusqu’à ce qu’ils soient bien cuits. Ajoutez l’ail haché pour 1 minute.",
+        fr: "Faites rissoler les lardons dans l’huile 5 minutes à feu moyen, jusqu’à ce qu’ils soient bien cuits. Ajoutez l’ail haché et remuez 1 minute.",
         es: "Fríe el beicon en el aceite 5 minutos a fuego medio, hasta que esté bien hecho. Añade el ajo picado y sofríe 1 minuto.",
       },
       {

@@ -67,7 +67,7 @@ export const HEARTY_SOUPS: RecipeDefinition[] = [
       {
         en: "Add the diced courgette, shredded cabbage, tomatoes, water and some salt. Simmer for 15 minutes.",
         fr: "Ajoutez la courgette en dés, le chou émincé, les tomates, l’eau et du sel. Laissez frémir 15 minutes.",
-        es: "Añade el calabacín en dados, la col en tiras, el tomate, el agua y sal. Cuece 15 minutos.",
+        es: "Añade el calabacín en dados, el repollo en tiras, el tomate, el agua y sal. Cuece 15 minutos.",
       },
       {
         en: "Add the pasta and the drained cooked beans. Simmer for about 10 minutes, stirring now and then, until the pasta is tender.",

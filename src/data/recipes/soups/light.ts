@@ -95,8 +95,8 @@ export const LIGHT_SOUPS: RecipeDefinition[] = [
       },
       {
         en: "Add the stock and peas and simmer for 5 minutes. Add the washed, torn lettuce for 2 minutes more; limp outer leaves are fine.",
-        fr: "Ajoutez le bouillon et les petits pois et laissez frémir 5 minutes. Ajoutez la laitue lavée pour 2 minutes de plus ; les feuilles flétries conviennent très bien.",
-        es: "Añade el caldo y los guisantes y cuece 5 minutos. Agrega la lechuga lavada y troceada 2 minutos más; sirven las hojas algo mustias.",
+        fr: "Ajoutez le bouillon et les petits pois et laissez frémir 5 minutes. Ajoutez la laitue lavée et poursuivez 2 minutes ; les feuilles flétries conviennent très bien.",
+        es: "Añade el caldo y los guisantes y cuece 5 minutos. Agrega la lechuga lavada y troceada y cuece 2 minutos más; sirven las hojas algo mustias.",
       },
       {
         en: "Off the heat, blend with the mint leaves and add salt to taste.",
@@ -168,7 +168,7 @@ export const LIGHT_SOUPS: RecipeDefinition[] = [
       {
         en: "Peel the cucumbers and grate them coarsely. Crush the garlic and chop the dill.",
         fr: "Épluchez les concombres et râpez-les grossièrement. Écrasez l’ail et ciselez l’aneth.",
-        es: "Pela los pepinos y rállalos en grueso. Machaca el ajo y pica el eneldo.",
+        es: "Pela los pepinos y rállalos con el rallador grueso. Machaca el ajo y pica el eneldo.",
       },
       {
         en: "Whisk the yogurt with the cold water and some salt, then stir in the cucumber, garlic and dill. Chill for 1 hour.",

@@ -181,8 +181,8 @@ export const SMOOTH_SOUPS: RecipeDefinition[] = [
       },
       {
         en: "Soften the onion in the butter for 5 minutes. Add the potato, the stalk and the water and simmer for 10 minutes, then add the florets for 6 minutes more.",
-        fr: "Faites fondre l’oignon dans le beurre 5 minutes. Ajoutez la pomme de terre, le pied du brocoli et l’eau, laissez frémir 10 minutes, puis ajoutez les fleurettes pour 6 minutes de plus.",
-        es: "Pocha la cebolla en la mantequilla 5 minutos. Añade la patata, el tronco y el agua, cuece 10 minutos y agrega los ramilletes 6 minutos más.",
+        fr: "Faites fondre l’oignon dans le beurre 5 minutes. Ajoutez la pomme de terre, le pied du brocoli et l’eau, laissez frémir 10 minutes, puis ajoutez les fleurettes et poursuivez 6 minutes.",
+        es: "Pocha la cebolla en la mantequilla 5 minutos. Añade la patata, el tronco y el agua, cuece 10 minutos, agrega los ramilletes y cuece 6 minutos más.",
       },
       {
         en: "Off the heat, blend with most of the cheese and some pepper. Crumble the rest over the bowls.",
