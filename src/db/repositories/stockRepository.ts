@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { FoodId } from "@data/catalog/foods";
 import { STORAGE_LOCATIONS, type StorageLocation } from "@data/vocabulary";
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { StockItem } from "@domain/stock/stockItem";
@@ -19,6 +20,7 @@ export type StockFilter =
   | { kind: "barcode"; barcode: string }
   | { kind: "name"; name: string }
   | { kind: "ids"; ids: readonly string[] }
+  | { kind: "foods"; foodIds: readonly FoodId[] }
   /** Without a barcode, and added at or after the instant `addedSince`. */
   | { kind: "unscanned"; addedSince: string }
   /** Due within the range, both ends included. An absent end is open. */
@@ -42,6 +44,8 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
       return { sql: "name_key = ?", parameters: [normalizeText(filter.name)] };
     case "ids":
       return { sql: `id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.ids)] };
+    case "foods":
+      return { sql: `food_id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.foodIds)] };
     case "unscanned":
       return { sql: "barcode IS NULL AND added_at >= ?", parameters: [filter.addedSince] };
     case "due":

@@ -1,7 +1,8 @@
-import type { FoodId } from "@data/catalog/foods";
+import { FOOD_IDS, type FoodId } from "@data/catalog/foods";
 import { SUBSTITUTIONS } from "@data/recipes/substitutions";
 
 import { getFoodSeverity } from "./dietaryFit";
+import type { Ingredient } from "./recipe";
 import { getFoodLineage } from "../catalog/food";
 import type { CalendarDate } from "../date/calendarDate";
 import { getExpiryState, type ExpiryState } from "../expiry/expiryState";
@@ -68,6 +69,19 @@ function findExclusionReason(
   return mayBreakProfile(candidate, profile) ? "profile" : null;
 }
 
+/** The ingredients that a stocked `foodId` can serve as. */
+function listServedIngredientIds(foodId: FoodId): FoodId[] {
+  return [...getFoodLineage(foodId), ...(SUBSTITUTIONS[foodId] ?? [])];
+}
+
+/** The foods that can serve as at least one of `ingredients`. */
+export function listMatchingFoodIds(ingredients: readonly Ingredient[]): FoodId[] {
+  const ingredientIds = new Set(ingredients.map(({ foodId }) => foodId));
+  return FOOD_IDS.filter((foodId) =>
+    listServedIngredientIds(foodId).some((id) => ingredientIds.has(id)),
+  );
+}
+
 /** Files each candidate under every ingredient that it can serve as. */
 export function indexStock<Item extends IngredientItem>(
   candidates: readonly StockCandidate<Item>[],
@@ -79,7 +93,7 @@ export function indexStock<Item extends IngredientItem>(
     const { item, foodId } = candidate;
     const reason = findExclusionReason(candidate, profile, today);
     const state = getExpiryState(item, today, profile.warnDays);
-    for (const ingredientId of [...getFoodLineage(foodId), ...(SUBSTITUTIONS[foodId] ?? [])]) {
+    for (const ingredientId of listServedIngredientIds(foodId)) {
       const stock = index.get(ingredientId) ?? { usableItems: [], excludedItems: [] };
       index.set(ingredientId, stock);
       if (reason) stock.excludedItems.push({ item, reason });

@@ -12,6 +12,9 @@ type FetchedRecipes = { recipes: Recipe[]; isCached: boolean };
 /** `resultKey` identifies the results that this session last wrote to the cache. */
 const getCacheState = defineSessionState(() => ({ resultKey: "" }));
 
+/** Every recipe that the source has returned in this session, by id. */
+const getFetchedRecipes = defineSessionState(() => new Map<number, Recipe>());
+
 /** Skips results that differ only in order: the cache is ranked again whenever it is read. */
 async function cacheRecipes(session: Session, recipes: Recipe[], stockIndex: StockIndex) {
   const { database, services, signal } = session;
@@ -38,6 +41,8 @@ export async function fetchRecipes(
   const names = listUsableFoodIds(stockIndex).map((foodId) => getFoodName(foodId, "en"));
   try {
     const recipes = await session.services.recipeSource.suggest(names, language);
+    const fetchedRecipes = getFetchedRecipes(session);
+    for (const recipe of recipes) fetchedRecipes.set(recipe.id, recipe);
     // The results do not wait for the write. If it fails, the next fetch repeats it.
     cacheRecipes(session, recipes, stockIndex).catch(() => undefined);
     return { recipes, isCached: false };
@@ -46,4 +51,14 @@ export async function fetchRecipes(
     if (recipes.length === 0) throw error;
     return { recipes, isCached: true };
   }
+}
+
+/** A recipe that the source has already returned in `language`, even if it no longer would. */
+export function findFetchedRecipe(
+  session: Session,
+  recipeId: number,
+  language: Language,
+): Recipe | undefined {
+  const recipe = getFetchedRecipes(session).get(recipeId);
+  return recipe?.language === language ? recipe : undefined;
 }
