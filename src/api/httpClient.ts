@@ -10,7 +10,7 @@ const OPEN_FACTS_DOMAINS = [
 ];
 
 /** The only hosts that the app contacts. */
-export const PROVIDER_HOSTS = [
+const PROVIDER_HOSTS = [
   ...OPEN_FACTS_DOMAINS.flatMap((domain) => [`world.${domain}`, `images.${domain}`]),
   "data.economie.gouv.fr",
   "rappel.conso.gouv.fr",
