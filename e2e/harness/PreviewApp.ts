@@ -112,6 +112,8 @@ export async function createPreviewApp(origin: string, options: PreviewOptions) 
     launch,
     navigate,
     openTab: (screen: keyof TabParamList) => navigate("Tabs", { screen }),
+    /** Reloads the page on the same database, and leaves the app unmounted. */
+    reloadWithoutLaunch: load,
     /** Reloads the page on the same database and launches the app. The clock and settings reset. */
     async reload() {
       await load();

@@ -71,7 +71,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const services = await prepareServices(options);
 
   const navigate: typeof navigationRef.navigate = (...parameters: unknown[]) =>
-    act(() => navigationRef.navigate(...(parameters as [never])));
+    act(async () => navigationRef.navigate(...(parameters as [never])));
 
   const app = {
     ...(await launchApp(services)),

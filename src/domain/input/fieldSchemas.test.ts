@@ -15,6 +15,7 @@ describe("price", () => {
     ["€1.99", 199],
     ["1.99 EUR", 199],
     ["2€50", 250],
+    ["1’99 €", 199],
     [",5", 50],
     ["1 234,50", 123_450],
     ["1\u202f234,50", 123_450],
@@ -35,6 +36,7 @@ describe("price", () => {
     ["0,125", "pricePrecision"],
     ["abc", "numberMalformed"],
     ["1 99", "numberMalformed"],
+    ["99 cts", "numberMalformed"],
     ["1e3", "numberMalformed"],
   ])("rejects %j with %s", (text, expectedCode) => {
     expect(getErrorCode(priceFieldSchema, text)).toBe(expectedCode);

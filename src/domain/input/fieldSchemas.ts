@@ -25,7 +25,9 @@ export const MAX_NAME_LENGTH = 200;
 export const MIN_QUANTITY = "0.001";
 export const MAX_QUANTITY = "9999";
 
-const CURRENCY_AFFIX = /^\s*(\p{Sc}|[a-z]{3}(?![a-z]))|(\p{Sc}|euros?|[a-z]{3})\s*$/giu;
+const CURRENCY_AFFIX = /^\s*(\p{Sc}|eur|gbp|usd|chf)|(\p{Sc}|euros?|eur|gbp|usd|chf)\s*$/giu;
+/** "2€50" in France, "2’50" in Spain. */
+const INFIX_PRICE = /^\s*(\d+)\s*[€'’]\s*(\d{2})(?!\d)/;
 
 type NumberRule = {
   field: "quantity" | "price";
@@ -83,10 +85,10 @@ const PRICE_RULE: NumberRule = {
   decimalPlaces: 2,
 };
 
-/** Outputs integer cents. Accepts a currency symbol or code on either side, and "2€50". */
+/** Outputs integer cents. Accepts a currency symbol or code on either side. */
 export const priceFieldSchema = z
   .string()
-  .transform((text) => text.replace(/^\s*(\d+)\s*€\s*(\d{2})\s*$/, "$1.$2"))
+  .transform((text) => text.replace(INFIX_PRICE, "$1.$2"))
   .transform((text, context) => {
     const amount = /\d/.test(text) ? text.replace(CURRENCY_AFFIX, "") : text;
     return validateNumber(amount, PRICE_RULE, context);
