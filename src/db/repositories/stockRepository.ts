@@ -21,8 +21,8 @@ export type StockFilter =
   | { kind: "name"; name: string }
   | { kind: "ids"; ids: readonly string[] }
   | { kind: "foods"; foodIds: readonly FoodId[] }
-  /** Without a barcode, and added at or after the instant `addedSince`. */
-  | { kind: "unscanned"; addedSince: string }
+  /** Without a barcode, added since the instant `addedSince`, with one of `names` or `foodIds`. */
+  | { kind: "unscanned"; addedSince: string; names: string[]; foodIds: FoodId[] }
   /** Due within the range, both ends included. An absent end is open. */
   | { kind: "due"; firstDate?: CalendarDate; lastDate?: CalendarDate };
 
@@ -47,7 +47,15 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
     case "foods":
       return { sql: `food_id IN ${JSON_LIST}`, parameters: [JSON.stringify(filter.foodIds)] };
     case "unscanned":
-      return { sql: "barcode IS NULL AND added_at >= ?", parameters: [filter.addedSince] };
+      return {
+        sql: `barcode IS NULL AND added_at >= ?
+          AND (name_key IN ${JSON_LIST} OR food_id IN ${JSON_LIST})`,
+        parameters: [
+          filter.addedSince,
+          JSON.stringify(filter.names.map(normalizeText)),
+          JSON.stringify(filter.foodIds),
+        ],
+      };
     case "due":
       return {
         sql: "due_date BETWEEN ? AND ?",

@@ -1,22 +1,18 @@
 import { z } from "zod";
 
-import { LIST_CATEGORIES, STORAGE_LOCATIONS } from "@data/vocabulary";
+import { LIST_CATEGORIES } from "@data/vocabulary";
 import { isFoodId } from "@domain/catalog/food";
+import type { Identification } from "@domain/catalog/identification";
 import { MAX_NAME_LENGTH } from "@domain/input/fieldSchemas";
-import { LOOKUP_STATUSES, type Product } from "@domain/product/product";
-import { packSizeSchema, productFactsSchema } from "@domain/product/productFacts";
+import { LOOKUP_STATUSES, type Product, type ProductSummary } from "@domain/product/product";
+import { productFactsSchema, type PackSize } from "@domain/product/productFacts";
 import { summarizeProduct } from "@domain/product/summarizeProduct";
-import { productAnalysisSchema } from "@domain/safety/productAnalysis";
+import type { ProductAnalysis } from "@domain/safety/productAnalysis";
+import { foodIdSchema } from "@domain/stock/stockItem";
 
 import { createJsonColumnSchema } from "./columns";
 
 export const barcodeColumnSchema = z.string().regex(/^\d{8,}$/);
-
-/** A food that a later catalog has dropped reads as no food. */
-const foodIdSchema = z
-  .string()
-  .transform((id) => (isFoodId(id) ? id : null))
-  .nullable();
 
 const correctionColumnSchema = createJsonColumnSchema(
   z.object({
@@ -24,14 +20,6 @@ const correctionColumnSchema = createJsonColumnSchema(
     brand: z.string().max(MAX_NAME_LENGTH).nullable().exactOptional(),
     category: z.enum(LIST_CATEGORIES).exactOptional(),
     foodId: foodIdSchema.exactOptional(),
-  }),
-);
-
-const identificationColumnSchema = createJsonColumnSchema(
-  z.object({
-    foodId: foodIdSchema,
-    category: z.enum(LIST_CATEGORIES),
-    location: z.enum(STORAGE_LOCATIONS),
   }),
 );
 
@@ -53,26 +41,43 @@ export const productPhotoRowSchema = z.object({
   data_uri: z.string().regex(/^data:image\/(jpeg|png|webp);base64,/),
 });
 
+const optionalTextSchema = z.string().nullable();
+
 const summaryColumnsSchema = z.object({
   barcode: z.string(),
   lookup_status: z.enum(LOOKUP_STATUSES),
-  name: z.string().nullable(),
-  brand: z.string().nullable(),
-  pack_size: createJsonColumnSchema(packSizeSchema).nullable(),
-  identification: identificationColumnSchema.nullable(),
-  analysis: createJsonColumnSchema(productAnalysisSchema).nullable(),
+  name: optionalTextSchema,
+  brand: optionalTextSchema,
+  pack_size: optionalTextSchema,
+  identification: optionalTextSchema,
+  analysis: optionalTextSchema,
   correction: correctionColumnSchema.nullable(),
 });
 
-function toProductSummary(row: z.infer<typeof summaryColumnsSchema>) {
+/**
+ * Parses JSON that the app computed from validated facts. It is not validated again, because that
+ * would be most of the cost of a page of rows. `ANALYZER_VERSION` guards its shape.
+ */
+function parseDerivedColumn<Value>(json: string | null): Value | null {
+  return json === null ? null : (JSON.parse(json) as Value);
+}
+
+/** A food that a later catalog has dropped reads as no food. */
+function parseIdentification(json: string | null): Identification | null {
+  const identification = parseDerivedColumn<Identification>(json);
+  const isFoodDropped = identification?.foodId && !isFoodId(identification.foodId);
+  return isFoodDropped ? { ...identification, foodId: null } : identification;
+}
+
+function toProductSummary(row: z.infer<typeof summaryColumnsSchema>): ProductSummary {
   return summarizeProduct({
     barcode: row.barcode,
     lookupStatus: row.lookup_status,
     name: row.name,
     brand: row.brand,
-    packSize: row.pack_size,
-    identification: row.identification,
-    analysis: row.analysis,
+    packSize: parseDerivedColumn<PackSize>(row.pack_size),
+    identification: parseIdentification(row.identification),
+    analysis: parseDerivedColumn<ProductAnalysis>(row.analysis),
     correction: row.correction ?? {},
   });
 }

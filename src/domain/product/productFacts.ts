@@ -16,7 +16,7 @@ export const NUTRIENTS = ["fat", "saturated-fat", "sugars", "salt"] as const;
 export const NUTRIENT_LEVELS = ["low", "moderate", "high"] as const;
 export type NutrientLevel = (typeof NUTRIENT_LEVELS)[number];
 
-export const packSizeSchema = z.object({
+const packSizeSchema = z.object({
   amount: z.number().positive(),
   unit: z.enum(["g", "ml"]),
 });

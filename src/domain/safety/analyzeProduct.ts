@@ -13,7 +13,7 @@ import {
 } from "./providerFindings";
 import type { ProductFacts } from "../product/productFacts";
 
-/** Increment when a rule or a term changes, so that stored analyses are recomputed. */
+/** Increment when a rule, a term or a stored type changes, so that stored analyses are recomputed. */
 export const ANALYZER_VERSION = 1;
 
 export const MAX_INGREDIENTS_LENGTH = 20_000;

@@ -1,5 +1,9 @@
 import { getOrCreateProduct } from "@db/repositories/productRepository";
-import { listScanBatchEntries, saveScanBatchEntries } from "@db/repositories/scanBatchRepository";
+import {
+  findCountedEntry,
+  getNextScanIndex,
+  saveScanBatchEntries,
+} from "@db/repositories/scanBatchRepository";
 import { toCalendarDate } from "@domain/date/calendarDate";
 import { toStockSubject } from "@domain/product/product";
 import { addOnePiece } from "@domain/product/scanBatch";
@@ -8,15 +12,12 @@ import { requestProductLookup } from "../products/requestProductLookup";
 import type { Session } from "../session";
 import { suggestStockDraft } from "../stock/suggestStockDraft";
 
-/** Counts one more pack of `barcode`. A row that the user changed to a weight is not a count. */
+/** Counts one more pack of `barcode`. */
 export async function addScanToBatch(session: Session, barcode: string): Promise<void> {
   const { clock, generateId } = session.services;
   await session.database.runInTransaction(async (transaction) => {
-    const entries = await listScanBatchEntries(transaction);
-    const scanIndex = (entries[0]?.scanIndex ?? 0) + 1;
-    const countedEntry = entries.find(
-      (entry) => entry.barcode === barcode && entry.draft.unit === "pcs",
-    );
+    const scanIndex = await getNextScanIndex(transaction);
+    const countedEntry = await findCountedEntry(transaction, barcode);
     if (countedEntry) {
       const draft = addOnePiece(countedEntry.draft);
       return saveScanBatchEntries(transaction, [{ ...countedEntry, draft, scanIndex }]);

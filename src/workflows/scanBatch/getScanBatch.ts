@@ -48,12 +48,18 @@ export async function resolveScanBatchEntries(
   const barcodes = entries.map(({ barcode }) => barcode);
   const products = await getProductSummaries(executor, barcodes);
 
-  let unmatchedItems = await listUnscannedStockItems(executor, today);
+  const scans: Omit<ResolvedEntry, "matchingItem">[] = [];
+  for (const entry of entries) {
+    const product = products.get(entry.barcode) ?? null;
+    const draft = await completeFromProduct(executor, entry.draft, product, today);
+    scans.push({ entry, product, draft });
+  }
+
+  const drafts = scans.map(({ draft }) => draft);
+  let unmatchedItems = await listUnscannedStockItems(executor, drafts, today);
   const resolvedEntries: ResolvedEntry[] = [];
   // Oldest first, so that a later scan never takes the stock item that an earlier one matched.
-  for (const entry of entries.toReversed()) {
-    const product = products.get(entry.barcode) ?? null;
-    const scannedDraft = await completeFromProduct(executor, entry.draft, product, today);
+  for (const { entry, product, draft: scannedDraft } of scans.toReversed()) {
     const matchingItem = findItemForProduct(unmatchedItems, scannedDraft) ?? null;
     unmatchedItems = unmatchedItems.filter((item) => item !== matchingItem);
     const draft = matchingItem
