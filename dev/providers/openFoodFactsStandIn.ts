@@ -1,4 +1,4 @@
-import { normalizeBarcode } from "@domain/barcode/barcode";
+import { toProviderCode } from "@domain/barcode/providerCode";
 import type { Clock } from "@services/clock/Clock";
 import { toByteArray } from "base64-js";
 
@@ -35,7 +35,7 @@ export function createOpenFoodFactsStandIn(clock: Clock): OpenFoodFactsStandIn {
   let refusal = { status: 429, remainingCount: 0 };
 
   function addProducts(records: ProductRecord[]) {
-    for (const record of records) recordsByCode.set(normalizeBarcode(record.code), record);
+    for (const record of records) recordsByCode.set(toProviderCode(record.code), record);
   }
 
   function getProductResponse(code: string, parameters: URLSearchParams): StandInResponse {
@@ -69,7 +69,7 @@ export function createOpenFoodFactsStandIn(clock: Clock): OpenFoodFactsStandIn {
   return {
     reads,
     addProducts,
-    removeProduct: (code) => void recordsByCode.delete(normalizeBarcode(code)),
+    removeProduct: (code) => void recordsByCode.delete(toProviderCode(code)),
     simulateBusy(status, count = Infinity) {
       refusal = { status, remainingCount: count };
     },
@@ -80,7 +80,7 @@ export function createOpenFoodFactsStandIn(clock: Clock): OpenFoodFactsStandIn {
       if (host !== "world.openfoodfacts.org") return null;
       const code = PRODUCT_PATH.exec(pathname)?.[1];
       if (!code) return { status: 404, body: "<html><body>Not found</body></html>" };
-      return handleProductRead(normalizeBarcode(code), searchParams);
+      return handleProductRead(toProviderCode(code), searchParams);
     },
   };
 }

@@ -1,5 +1,4 @@
-import { computeCheckDigit } from "@domain/barcode/barcode";
-import { expandUpcE } from "@domain/barcode/upcE";
+import { computeCheckDigit, normalizeBarcode } from "@domain/barcode/barcode";
 
 import { CHILLED_RECORDS } from "./sampleProductRecords/chilled";
 import { EDGE_CASE_RECORDS } from "./sampleProductRecords/edgeCases";
@@ -21,7 +20,7 @@ export type SampleProductId = keyof typeof SAMPLE_RECORDS;
 
 /** The normalized barcode of each sample. */
 export const SAMPLE_BARCODES = Object.fromEntries(
-  Object.entries(SAMPLE_RECORDS).map(([id, { code }]) => [id, expandUpcE(code) ?? code]),
+  Object.entries(SAMPLE_RECORDS).map(([id, { code }]) => [id, normalizeBarcode(code)]),
 ) as Record<SampleProductId, string>;
 
 /** A valid code that the stand-in does not know. */

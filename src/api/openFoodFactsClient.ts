@@ -80,6 +80,6 @@ export async function fetchProductPhoto(
   return signature ? `data:${signature.mimeType};base64,${base64}` : null;
 }
 
-export function getProductPageUrl(productType: ProductType, barcode: string): string {
-  return `${OPEN_FACTS_DATABASES[productType].origin}/product/${barcode}`;
+export function getProductPageUrl(facts: ProductFacts, barcode: string): string {
+  return `${OPEN_FACTS_DATABASES[facts.productType].origin}/product/${facts.code ?? barcode}`;
 }

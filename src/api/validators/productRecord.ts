@@ -27,6 +27,7 @@ const ecoGradeSchema = z.enum(ECO_GRADES).nullable().catch(null);
 const nutrientLevelSchema = z.enum(NUTRIENT_LEVELS).optional().catch(undefined);
 
 const wireSchema = z.object({
+  code: z.string().regex(/^\d+$/).nullable().catch(null),
   product_type: z.enum(PRODUCT_TYPES).nullable().catch(null),
   lang: textSchema,
   product_name: textSchema,
@@ -67,7 +68,7 @@ const wireSchema = z.object({
 });
 
 /** The `fields` parameter of a product request. */
-export const PRODUCT_FIELDS = ["code", ...Object.keys(wireSchema.shape)];
+export const PRODUCT_FIELDS = Object.keys(wireSchema.shape);
 
 function collectLocalizedTexts(
   record: z.infer<typeof wireSchema>,
@@ -89,6 +90,7 @@ function inferProductType(imageUrl: string | null): ProductType {
 
 /** Validates the `product` object of an Open Food Facts v2 response. */
 export const productRecordSchema = wireSchema.transform((record): ProductFacts => ({
+  code: record.code,
   productType: record.product_type ?? inferProductType(record.image_url),
   languageCode: record.lang,
   name: record.product_name,

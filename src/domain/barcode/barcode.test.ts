@@ -20,6 +20,10 @@ describe("normalizeBarcode", () => {
     expect(normalizeBarcode(code)).toBe(expectedBarcode);
   });
 
+  it("expands a UPC-E, as a recall can list it", () => {
+    expect(normalizeBarcode("07838604")).toBe("0078000003864");
+  });
+
   it("is idempotent", () => {
     fc.assert(
       fc.property(fc.stringMatching(/^\d{4,14}$/), (code) => {

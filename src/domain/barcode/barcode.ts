@@ -1,10 +1,21 @@
+import { toProviderCode } from "./providerCode";
+import { compressToUpcE, expandUpcE } from "./upcE";
+
 /**
- * Returns the key shared by the product cache, stock, prices and recalls. It is Open Food Facts'
- * form: digits only, leading zeros removed, then padded to 8 digits or, if longer, to 13.
+ * Returns the key shared by the product cache, stock, prices and recalls: the provider's form, with
+ * a valid UPC-E expanded. Typed digits and recall notices cannot tell a UPC-E from an EAN-8, so
+ * eight digits that are valid as both always get the key of the UPC-E.
  */
 export function normalizeBarcode(code: string): string {
-  const digits = code.replace(/\D/g, "").replace(/^0+/, "");
-  return digits.padStart(digits.length <= 8 ? 8 : 13, "0");
+  const providerCode = toProviderCode(code);
+  const upcA = expandUpcE(providerCode);
+  const isUpcE = upcA !== null && hasValidCheckDigit(upcA) && compressToUpcE(upcA) === providerCode;
+  return isUpcE ? upcA : providerCode;
+}
+
+/** Returns the digits under the bars: the 8 of a `barcode` that has a short form, else all. */
+export function getPrintedBarcode(barcode: string): string {
+  return compressToUpcE(barcode) ?? barcode;
 }
 
 /** Computes the GS1 check digit of `payload`, which is a code without its last digit. */

@@ -13,8 +13,8 @@ describe("parseScannedBarcode", () => {
     expect(parseScannedBarcode("078000003864", "upc_e")).toBe("0078000003864");
   });
 
-  it("does not expand an EAN-8 that starts with 0", () => {
-    expect(parseScannedBarcode("01234565", "ean8")).toBe("01234565");
+  it("does not expand an EAN-8 that is no valid UPC-E", () => {
+    expect(parseScannedBarcode("01234510", "ean8")).toBe("01234510");
   });
 
   it.each([undefined, "", "https://example.org"])("ignores the data %p", (data) => {
@@ -33,6 +33,16 @@ describe("parseTypedBarcode", () => {
   it("reads a UPC-E as its UPC-A", () => {
     expect(parseTypedBarcode("07838604")).toEqual({ status: "valid", barcode: "0078000003864" });
   });
+
+  it.each(["ean8", "upc_e"])(
+    "gives digits valid in both formats the key of a %s scan",
+    (format) => {
+      expect(parseTypedBarcode("01234565")).toEqual({
+        status: "valid",
+        barcode: parseScannedBarcode("01234565", format),
+      });
+    },
+  );
 
   it("keeps an EAN-8 as it is", () => {
     expect(parseTypedBarcode("96385074")).toEqual({ status: "valid", barcode: "96385074" });

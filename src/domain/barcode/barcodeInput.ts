@@ -1,5 +1,5 @@
 import { hasValidCheckDigit, normalizeBarcode } from "./barcode";
-import { compressToUpcE, expandUpcE } from "./upcE";
+import { expandUpcE } from "./upcE";
 
 const GTIN_PATTERN = /^\d{8,14}$/;
 const TYPED_SEPARATORS = /[\s\p{Pd}]/gu;
@@ -14,21 +14,12 @@ export function parseScannedBarcode(data: string | undefined, format: string): s
   return expandedBarcode ?? normalizeBarcode(data);
 }
 
-/**
- * Reads a typed code, which may hold spaces and dashes. Eight digits that are a valid UPC-E are
- * read as one even if they are also a valid EAN-8: the lookup tries both forms.
- */
+/** Reads a typed code, which may hold spaces and dashes. */
 export function parseTypedBarcode(text: string): TypedBarcode {
   const digits = text.replace(TYPED_SEPARATORS, "");
   if (digits === "") return { status: "empty" };
   if (!GTIN_PATTERN.test(digits)) return { status: "malformed" };
 
-  const upcA = expandUpcE(digits);
-  if (upcA && hasValidCheckDigit(upcA) && compressToUpcE(upcA) === digits) {
-    return { status: "valid", barcode: upcA };
-  }
-  return {
-    status: hasValidCheckDigit(digits) ? "valid" : "wrong_check_digit",
-    barcode: normalizeBarcode(digits),
-  };
+  const barcode = normalizeBarcode(digits);
+  return { status: hasValidCheckDigit(barcode) ? "valid" : "wrong_check_digit", barcode };
 }

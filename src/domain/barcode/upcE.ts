@@ -1,4 +1,4 @@
-import { normalizeBarcode } from "./barcode";
+import { toProviderCode } from "./providerCode";
 
 const UPC_E_PATTERN = /^[01]\d{7}$/;
 
@@ -14,7 +14,7 @@ function restoreZeros(payload: string): string {
 /** Returns the normalized UPC-A that `digits` abbreviates, or `null` if it is not UPC-E shaped. */
 export function expandUpcE(digits: string): string | null {
   if (!UPC_E_PATTERN.test(digits)) return null;
-  return normalizeBarcode(digits.charAt(0) + restoreZeros(digits.slice(1, 7)) + digits.charAt(7));
+  return toProviderCode(digits.charAt(0) + restoreZeros(digits.slice(1, 7)) + digits.charAt(7));
 }
 
 /** Returns the 8-digit UPC-E of a normalized `barcode`, or `null` if it has none. */

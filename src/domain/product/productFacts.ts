@@ -27,6 +27,8 @@ const localizedTextsSchema = z.partialRecord(z.enum(LANGUAGES), z.string());
 const textListSchema = z.array(z.string());
 
 export const productFactsSchema = z.object({
+  /** The provider's own key. For a UPC-E it can be the 8 digits instead of the barcode. */
+  code: z.string().regex(/^\d+$/).nullable(),
   productType: z.enum(PRODUCT_TYPES),
   /** Main language of the record. */
   languageCode: textSchema,

@@ -9,6 +9,7 @@ import { SectionHeader } from "@components/layout/SectionHeader";
 import { StackHeader } from "@components/layout/StackHeader";
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import { Text } from "@components/typography/Text";
+import { getPrintedBarcode } from "@domain/barcode/barcode";
 import type { LookupState } from "@domain/product/lookupState";
 import type { Product } from "@domain/product/product";
 
@@ -46,7 +47,7 @@ export function ProductUnresolved({ product, lookupState, onRetry }: ProductUnre
         <StackHeader
           title={
             <Text role="heading" variant="large" isTabular maxFontSizeMultiplier={1.1}>
-              {product.barcode}
+              {getPrintedBarcode(product.barcode)}
             </Text>
           }
           actions={<OfflineChip hasRequestFailed={lookupState === "offline"} />}

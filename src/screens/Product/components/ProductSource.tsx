@@ -5,6 +5,7 @@ import { Button } from "@components/buttons/Button";
 import { Column } from "@components/layout/Flex";
 import { Text } from "@components/typography/Text";
 import { useServices } from "@contexts/ServicesContext";
+import { getPrintedBarcode } from "@domain/barcode/barcode";
 import type { Product } from "@domain/product/product";
 
 function Caption({ text }: { text: string }) {
@@ -24,7 +25,7 @@ export function ProductSource({ product }: { product: Product }) {
 
   return (
     <Column gap="xs">
-      <Caption text={t("product.barcode", { barcode })} />
+      <Caption text={t("product.barcode", { barcode: getPrintedBarcode(barcode) })} />
       {lookupStatus === "not_found" ? <Caption text={t("product.manual.source")} /> : null}
       {facts ? (
         <>
@@ -34,7 +35,7 @@ export function ProductSource({ product }: { product: Product }) {
             size="small"
             icon="open-in-new"
             label={t("product.attribution.link", { source })}
-            onPress={() => void links.openUrl(getProductPageUrl(facts.productType, barcode))}
+            onPress={() => void links.openUrl(getProductPageUrl(facts, barcode))}
           />
         </>
       ) : null}
