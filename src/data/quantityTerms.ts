@@ -10,7 +10,7 @@ export const UNIT_TERMS: UnitTerm[] = [
     factor: "1",
     words: ["kg", "kgs", "kilo", "kilos", "kilogram", "kilograms", "kilogramme", "kilogrammes"],
   },
-  { unit: "kg", factor: "1", words: ["kilogramo", "kilogramos"] },
+  { unit: "kg", factor: "1", words: ["kilogramo", "kilogramos", "k"] },
   {
     unit: "g",
     factor: "1",
@@ -21,7 +21,7 @@ export const UNIT_TERMS: UnitTerm[] = [
   {
     unit: "l",
     factor: "1",
-    words: ["l", "lt", "ltr", "litre", "litres", "liter", "liters", "litro", "litros"],
+    words: ["l", "lt", "lts", "ltr", "litre", "litres", "liter", "liters", "litro", "litros"],
   },
   { unit: "ml", factor: "1", words: ["ml"] },
   { unit: "ml", factor: "10", words: ["cl"] },
@@ -35,6 +35,7 @@ export const NUMBER_WORDS: Record<Language, Record<string, string>> = {
   en: {
     "half an": "0.5",
     "half a": "0.5",
+    "a couple of": "2",
     a: "1",
     an: "1",
     one: "1",
@@ -63,6 +64,10 @@ export const NUMBER_WORDS: Record<Language, Record<string, string>> = {
     douze: "12",
   },
   es: {
+    "un cuarto de": "0.25",
+    "cuarto de": "0.25",
+    cuarto: "0.25",
+    "un par de": "2",
     medio: "0.5",
     media: "0.5",
     un: "1",
@@ -76,6 +81,13 @@ export const NUMBER_WORDS: Record<Language, Record<string, string>> = {
     diez: "10",
     doce: "12",
   },
+};
+
+/** Leading articles that state no amount. In "des de jambon", "des" is "dés" without its accent. */
+export const PARTITIVE_ARTICLES: Record<Language, RegExp> = {
+  en: /^some /i,
+  fr: /^(du |des (?!de |d['’])|de la |de l['’])/i,
+  es: /^un[oa]s /i,
 };
 
 /** Product names that start with a number, which is therefore not a quantity. */

@@ -40,6 +40,24 @@ describe("parseQuickAddText", () => {
     ["1/4 kg jamón", "es", "0.25", "kg", "Jamón"],
     ["dos barras de pan", "es", "2", "pcs", "Barras de pan"],
     ["3 uds. aguacate", "es", "3", "pcs", "Aguacate"],
+    ["1½ kg flour", "en", "1.5", "kg", "Flour"],
+    ["flour 1½ kg", "en", "1.5", "kg", "Flour"],
+    ["1 1/2 kg rice", "en", "1.5", "kg", "Rice"],
+    ["one and a half kilos of rice", "en", "1.5", "kg", "Rice"],
+    ["a couple of lemons", "en", "2", "pcs", "Lemons"],
+    ["dozen eggs", "en", "12", "pcs", "Eggs"],
+    ["- 2 lemons", "en", "2", "pcs", "Lemons"],
+    ["un kilo et demi de pommes", "fr", "1.5", "kg", "Pommes"],
+    ["1kg5 pommes", "fr", "1.5", "kg", "Pommes"],
+    ["1 kg 250 de pommes", "fr", "1.25", "kg", "Pommes"],
+    ["2 l 7 up", "fr", "2", "l", "7 up"],
+    ["kilo y medio de patatas", "es", "1.5", "kg", "Patatas"],
+    ["2 kilos y medio de naranjas", "es", "2.5", "kg", "Naranjas"],
+    ["un cuarto de kilo de setas", "es", "0.25", "kg", "Setas"],
+    ["1/4 de kilo de setas", "es", "0.25", "kg", "Setas"],
+    ["1'5 l leche de soja", "es", "1.5", "l", "Leche de soja"],
+    ["1k patatas", "es", "1", "kg", "Patatas"],
+    ["2 de leche", "es", "2", "pcs", "Leche"],
   ])("reads the amount in %j (%s)", (text, language, quantity, unit, name) => {
     expect(parseQuickAddText(text, language)).toEqual({ name, amount: { quantity, unit } });
   });
@@ -63,8 +81,20 @@ describe("parseQuickAddText", () => {
     ["100 % pur jus", "fr"],
     ["Chocolat 70%", "fr"],
     ["Media crema", "es"],
+    ["Cuarto trasero de pollo", "es"],
+    ["Des de jambon", "fr"],
+    ["Lait 1/2 écrémé", "fr"],
   ])("keeps %j (%s) whole as a name", (text, language) => {
     expect(parseQuickAddText(text, language)).toEqual({ name: text, amount: null });
+  });
+
+  it.each<[string, Language, string]>([
+    ["some apples", "en", "Apples"],
+    ["du pain", "fr", "Pain"],
+    ["de l’huile", "fr", "Huile"],
+    ["unos tomates", "es", "Tomates"],
+  ])("drops the article of %j (%s)", (text, language, name) => {
+    expect(parseQuickAddText(text, language)).toEqual({ name, amount: null });
   });
 });
 

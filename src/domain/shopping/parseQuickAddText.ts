@@ -1,13 +1,9 @@
 import Decimal from "decimal.js";
 
-import {
-  NUMBER_LABELS,
-  NUMBER_WORDS,
-  NUMBERED_PRODUCT_NAMES,
-  UNIT_TERMS,
-} from "@data/quantityTerms";
+import { NUMBER_LABELS, NUMBERED_PRODUCT_NAMES, UNIT_TERMS } from "@data/quantityTerms";
 import type { Language, Unit } from "@data/vocabulary";
 
+import { removeLeadingFiller, rewriteAmount, UNIT_WORDS } from "./rewriteAmount";
 import { parseDecimalInput } from "../input/decimalInput";
 import { getDecimalSeparator } from "../input/fieldSchemas";
 import type { Amount } from "../money/money";
@@ -20,7 +16,6 @@ export type QuickAddText = { name: string; amount: Amount | null };
 const MAX_TRAILING_COUNT = 24;
 
 const NUMBER = String.raw`(?<number>\d+/[1-9]\d*|\d*[.,]\d+|\d+)`;
-const UNIT_WORDS = UNIT_TERMS.flatMap((term) => term.words).join("|");
 const UNIT = `(?<unit>${UNIT_WORDS})\\.?`;
 const PACK_SIZE = String.raw`(?<packSize>[\d.,]+ ?(?:${UNIT_WORDS}))`;
 const PREPOSITION = "(?:of |de |d['’] ?)?";
@@ -33,10 +28,10 @@ function compilePatterns(sources: string[]): RegExp[] {
 // Tried in order. Each has the groups `number` and `name`, and may have `unit` or `packSize`.
 const LEADING_AMOUNT_PATTERNS = compilePatterns([
   `${NUMBER} ?[x×*] ?${PACK_SIZE} ${PREPOSITION}${NAME}`, // 6 x 1,5 l eau
-  `${NUMBER} ?${UNIT} ${PREPOSITION}${NAME}`, // 500g de farine
+  `${NUMBER} ?(?:de )?${UNIT} ${PREPOSITION}${NAME}`, // 500g de farine
   `${NUMBER} ?[x×*] ${NAME}`, // 2x milk
   `[x×]${NUMBER} ${NAME}`, // x2 milk
-  `${NUMBER} ${NAME}`, // 6 œufs
+  `${NUMBER} ${PREPOSITION}${NAME}`, // 6 œufs, 2 de leche
 ]);
 const TRAILING_AMOUNT_PATTERNS = compilePatterns([
   `${NAME},? ${NUMBER} ?[x×*] ?${PACK_SIZE}`, // eau 6x1,5l
@@ -46,8 +41,6 @@ const TRAILING_AMOUNT_PATTERNS = compilePatterns([
   `${NAME}[,:]? \\(?(?<number>(?<bareCount>[1-9]\\d?))\\)?`, // yaourts 4
 ]);
 const AMOUNT_WITHOUT_NAME = new RegExp(`^${NUMBER} ?${UNIT}$`, "i");
-const STARTS_WITH_UNIT = new RegExp(`^${UNIT} `, "i");
-const FRACTIONS: Record<string, string> = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
 
 /** Leaves a first word that has a capital of its own, such as "pH" or "iPhone". */
 function capitalizeName(name: string): string {
@@ -56,18 +49,6 @@ function capitalizeName(name: string): string {
 
 function startsWithNumberedName(text: string): boolean {
   return NUMBERED_PRODUCT_NAMES.some((pattern) => pattern.test(foldText(text)));
-}
-
-/** "deux citrons" becomes "2 citrons". A word for a half counts only before a unit. */
-function replaceNumberWord(text: string, language: Language): string {
-  for (const [words, number] of Object.entries(NUMBER_WORDS[language])) {
-    const isHalf = number === "0.5";
-    const prefix = text.slice(0, words.length + 1).toLowerCase();
-    const rest = text.slice(prefix.length);
-    const hasPrefix = prefix === `${words} ` || (isHalf && prefix === `${words}-`);
-    if (hasPrefix && (!isHalf || STARTS_WITH_UNIT.test(rest))) return `${number} ${rest}`;
-  }
-  return text;
 }
 
 function parseNumber(text: string, unitWord: string | undefined, language: Language): Decimal {
@@ -97,17 +78,14 @@ function isCountPartOfName(name: string, count: string): boolean {
 
 /** Splits a typed line such as "2 kg pommes" or "milk x2" into a name and an amount. */
 export function parseQuickAddText(typedText: string, language: Language): QuickAddText {
-  const plainText = typedText.replace(/\s+/g, " ").trim();
+  const plainText = removeLeadingFiller(typedText.replace(/\s+/g, " ").trim(), language);
   if (AMOUNT_WITHOUT_NAME.test(plainText)) return { name: "", amount: null };
 
   const hasNumberedName = startsWithNumberedName(plainText);
   const patterns = hasNumberedName
     ? TRAILING_AMOUNT_PATTERNS
     : [...LEADING_AMOUNT_PATTERNS, ...TRAILING_AMOUNT_PATTERNS];
-  const text = (hasNumberedName ? plainText : replaceNumberWord(plainText, language)).replace(
-    /[½¼¾]/,
-    (fraction) => FRACTIONS[fraction] ?? fraction,
-  );
+  const text = hasNumberedName ? plainText : rewriteAmount(plainText, language);
 
   for (const pattern of patterns) {
     const { number, unit: unitWord, name, packSize, bareCount } = pattern.exec(text)?.groups ?? {};
