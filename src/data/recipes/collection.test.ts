@@ -1,5 +1,6 @@
 import { LANGUAGES } from "@data/vocabulary";
-import { getFood, isFoodId } from "@domain/catalog/food";
+import { getFood, getFoodName, isFoodId } from "@domain/catalog/food";
+import { identifyName } from "@domain/catalog/identifyName";
 import { isRecipeAllowed, suitsDiet } from "@domain/recipes/dietaryFit";
 import type { Recipe } from "@domain/recipes/recipe";
 import { listSafetyTopics } from "@domain/recipes/safetyTopics";
@@ -61,6 +62,13 @@ describe("the collection", () => {
 describe("the ingredients", () => {
   it("are all in the catalog", () => {
     expect(recipes.flatMap(listFoodIds).filter((foodId) => !isFoodId(foodId))).toEqual([]);
+  });
+
+  it.each(LANGUAGES)("are recognised by their name in %s once put on a list", (language) => {
+    const foodIds = [...new Set(recipes.flatMap(listFoodIds))];
+    expect(
+      foodIds.filter((id) => identifyName(getFoodName(id, language), language).foodId !== id),
+    ).toEqual([]);
   });
 
   it("appear once in a recipe", () => {

@@ -44,6 +44,21 @@ describe("addListItems", () => {
     ]);
   });
 
+  it("raises the quantity of a food added in the plural, then the singular", async () => {
+    const { listId } = await createTestList(session, [
+      { name: "Citrons verts", quantity: "2" },
+      { name: "Citron vert" },
+    ]);
+    expect(await readListEntries(session, listId)).toMatchObject([
+      { name: "Citrons verts", quantity: "3" },
+    ]);
+  });
+
+  it("keeps two foods with the same stem apart", async () => {
+    const { listId } = await createTestList(session, [{ name: "Pâtes" }, { name: "Pâté" }]);
+    expect(await readListEntries(session, listId)).toHaveLength(2);
+  });
+
   it("keeps a count and a weight of the same food apart", async () => {
     const { listId } = await createTestList(session, [
       { name: "Pommes", quantity: "3" },
@@ -73,6 +88,12 @@ describe("addListItems", () => {
     const requests = [{ name: "Eggs" }, { name: "Beurre" }];
     const { items } = await addListItems(session, requests, { skipListed: true });
     expect(items).toMatchObject([{ name: "Beurre" }]);
+  });
+
+  it("skips a food when a kind of it is listed", async () => {
+    await createTestList(session, [{ name: "Spaghettis" }]);
+    const { items } = await addListItems(session, [{ name: "Pâtes" }], { skipListed: true });
+    expect(items).toEqual([]);
   });
 });
 

@@ -17,6 +17,7 @@ import {
   findShoppingList,
   markShoppingListUsed,
 } from "@db/repositories/shoppingListRepository";
+import { getFoodLineage } from "@domain/catalog/food";
 import { identifyName } from "@domain/catalog/identifyName";
 import { getPriceUnit, type Amount } from "@domain/money/money";
 import { getProductKey, type ProductReference } from "@domain/prices/productKey";
@@ -25,6 +26,7 @@ import type { ListItem, ListItemHistoryEntry, ShoppingList } from "@domain/shopp
 import type { Services } from "@services/Services";
 
 import { createShoppingList } from "./createShoppingList";
+import { resolveProduct } from "./resolveProduct";
 import type { Session } from "../session";
 
 export type ListItemRequest = {
@@ -68,7 +70,10 @@ export async function addListItem(
   listId: string,
   request: ListItemRequest,
 ): Promise<ListItem> {
-  const reference = { barcode: request.barcode ?? null, name: request.name };
+  const reference = await resolveProduct(transaction, {
+    barcode: request.barcode ?? null,
+    name: request.name,
+  });
   const productKey = getProductKey(reference);
   const history = await findListItemHistoryEntry(transaction, productKey);
   const amount = selectAmount(request, history);
@@ -108,6 +113,7 @@ export async function addListItem(
   return item;
 }
 
+/** A kind of the requested food counts: spaghetti on the list covers pasta. */
 async function isListed(executor: Executor, listId: string, request: ListItemRequest) {
   const reference = { barcode: request.barcode ?? null, name: request.name };
   const { language } = await getProfile(executor);
@@ -116,7 +122,7 @@ async function isListed(executor: Executor, listId: string, request: ListItemReq
   return items.some(
     (item) =>
       getProductKey(item) === getProductKey(reference) ||
-      (foodId !== null && item.foodId === foodId),
+      (foodId !== null && item.foodId !== null && getFoodLineage(item.foodId).includes(foodId)),
   );
 }
 

@@ -7,6 +7,7 @@ import type { PriceEntry } from "@domain/prices/priceRecord";
 import type { ProductReference } from "@domain/prices/productKey";
 
 import { ensureStore } from "./changeStores";
+import { resolveProduct } from "./resolveProduct";
 import type { Session } from "../session";
 
 export type PriceRequest = Omit<PriceEntry, "storeId"> & {
@@ -20,7 +21,8 @@ export type PriceRequest = Omit<PriceEntry, "storeId"> & {
 export function recordPrice({ database, services }: Session, request: PriceRequest): Promise<void> {
   return database.runInTransaction(async (transaction) => {
     const store = await ensureStore(transaction, services, request.storeName);
-    await savePriceRecords(transaction, [{ ...request, storeId: store.id }]);
+    const product = await resolveProduct(transaction, request.product);
+    await savePriceRecords(transaction, [{ ...request, product, storeId: store.id }]);
   });
 }
 

@@ -49,3 +49,8 @@ describe("readPriceIndexPage", () => {
     expect(await searchNames("")).toEqual(["Œufs"]);
   });
 });
+
+it("files a price typed in the singular under the known plural", async () => {
+  await recordTestPrice(session, { name: "Œuf", storeName: "Corner shop", priceCents: 180 });
+  expect(await searchNames("oeuf")).toEqual(["Œufs"]);
+});
