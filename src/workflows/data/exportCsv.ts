@@ -65,7 +65,8 @@ export async function exportCsvArchive(
   }
 
   for (const [index, name] of CSV_TABLE_NAMES.entries()) {
-    const entry = new ZipDeflate(buildFileName(session, name, "csv"), { level: 1 });
+    // Level 0: the files are small, and compressing in JavaScript blocks the UI for 64 kB at a time.
+    const entry = new ZipDeflate(buildFileName(session, name, "csv"), { level: 0 });
     zip.add(entry);
     const appendToEntry = (bytes: Uint8Array) => {
       entry.push(bytes);
