@@ -27,6 +27,16 @@ export function getStockHistory(
   );
 }
 
+/** The consumed and discarded items of `barcode` that still have it as their name. */
+export function listUnnamedPastItems(executor: Executor, barcode: string): Promise<StockItem[]> {
+  return selectRows(
+    executor,
+    stockItemRowSchema,
+    "SELECT * FROM stock_items WHERE barcode = ? AND name = barcode AND status <> 'active'",
+    [barcode],
+  );
+}
+
 /** The recently stocked names that contain `searchText`, newest first. */
 export function searchStockNames(
   executor: Executor,

@@ -71,6 +71,14 @@ describe("reviseDraft", () => {
     expect(reviseDraft(opened, { location: "freezer" }, IN_STOCK).useWithinDate).toBeNull();
   });
 
+  it("keeps a use-within date that has passed when the item is frozen", () => {
+    const opened = buildMilk({ openedDate: getDateIn(-4), useWithinDate: getDateIn(-1) });
+
+    expect(reviseDraft(opened, { location: "freezer" }, IN_STOCK).useWithinDate).toBe(
+      getDateIn(-1),
+    );
+  });
+
   it("adds a use-within date on thawing, counted from the thaw", () => {
     const frozen = buildMilk({ location: "freezer", openedDate: getDateIn(-30) });
 
@@ -108,6 +116,12 @@ describe("getFreezerDate", () => {
 
   it("offers nothing for food past its use-by date", () => {
     expect(getFreezerDate(buildMilk({ expiryDate: getDateIn(-1) }), TODAY)).toBeNull();
+  });
+
+  it("offers nothing for best-before food past its use-within date", () => {
+    const thawed = buildMilk({ dateType: "best_before", useWithinDate: getDateIn(-1) });
+
+    expect(getFreezerDate(thawed, TODAY)).toBeNull();
   });
 
   it("offers nothing earlier than the current date", () => {

@@ -6,7 +6,6 @@ import { suggestExpiry, type StockHistory } from "./suggestion";
 import { getFood } from "../catalog/food";
 import { identifyName } from "../catalog/identifyName";
 import { addCalendarDays, type CalendarDate } from "../date/calendarDate";
-import { getDueDate } from "../expiry/expiryState";
 import { computeUseWithinDate, estimateShelfLife } from "../expiry/shelfLife";
 
 /** What the user has picked in the editor. An absent field keeps its saved or suggested value. */
@@ -29,12 +28,16 @@ export type RevisionContext = {
   today: CalendarDate;
 };
 
+function isPastUseWithin({ useWithinDate }: StockDraft, today: CalendarDate): boolean {
+  return useWithinDate !== null && useWithinDate < today;
+}
+
 /** The later date that freezing `draft` today would give it, or `null` if there is none. */
 export function getFreezerDate(draft: StockDraft, today: CalendarDate): CalendarDate | null {
-  const dueDate = getDueDate(draft);
-  const isPastUseBy = draft.dateType === "use_by" && dueDate !== null && dueDate < today;
+  const isPastUseBy =
+    draft.dateType === "use_by" && draft.expiryDate !== null && draft.expiryDate < today;
   const { dayCount } = estimateShelfLife({ ...draft, location: "freezer" });
-  if (dayCount === null || isPastUseBy) return null;
+  if (dayCount === null || isPastUseBy || isPastUseWithin(draft, today)) return null;
   const freezerDate = addCalendarDays(today, dayCount);
   return draft.expiryDate === null || freezerDate > draft.expiryDate ? freezerDate : null;
 }
@@ -108,10 +111,11 @@ export function reviseDraft(
   if (isOpened !== undefined) {
     draft = { ...draft, openedDate: isOpened ? (base.openedDate ?? context.today) : null };
   }
+  // A move, even into the freezer, does not lift a use-within date that has passed.
   const changesUseWithin =
     draft.foodId !== base.foodId ||
-    draft.location !== base.location ||
-    draft.openedDate !== base.openedDate;
+    draft.openedDate !== base.openedDate ||
+    (draft.location !== base.location && !isPastUseWithin(base, context.today));
   return {
     ...draft,
     dateType: dateType ?? draft.dateType,
@@ -119,10 +123,13 @@ export function reviseDraft(
   };
 }
 
-/** Saving only these keeps what a lookup wrote to the item while the editor was open. */
-export function findChangedFields(base: StockDraft, draft: StockDraft): Partial<StockDraft> {
-  const fields = Object.keys(draft) as (keyof StockDraft)[];
+/** Saving only these keeps what a lookup has written to the item since `base` was read. */
+export function findChangedFields<Draft extends StockDraft>(
+  base: Draft,
+  draft: Draft,
+): Partial<Draft> {
+  const fields = Object.keys(draft) as (keyof Draft)[];
   return Object.fromEntries(
     fields.filter((field) => draft[field] !== base[field]).map((field) => [field, draft[field]]),
-  );
+  ) as Partial<Draft>;
 }

@@ -1,5 +1,13 @@
+import { saveMatchAnswer } from "@db/repositories/recallAnswerRepository";
 import { findStockItem, listActiveStockItems } from "@db/repositories/stockRepository";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
+import {
+  buildBarcodeRecord,
+  checkStock,
+  listMatchSections,
+  RECALLED_BARCODE,
+  syncFeed,
+} from "@test/helpers/recallFixtures";
 import { addTestStockItem, getDateIn } from "@test/helpers/stockFixtures";
 
 import {
@@ -9,6 +17,7 @@ import {
   deleteStockItem,
   discardStockItem,
   undoStockChange,
+  updateStockItem,
 } from "./changeStockItem";
 
 let session: TestSession;
@@ -100,5 +109,27 @@ describe("undoStockChange", () => {
     if (change) await undoStockChange(session, change);
 
     expect(await listActiveStockItems(session.database)).toEqual([item]);
+  });
+
+  it("keeps the answer to a recall of a deleted item", async () => {
+    const { id } = await addTestStockItem(session, { barcode: RECALLED_BARCODE });
+    await syncFeed(session, [buildBarcodeRecord("r1")]);
+    const [match] = (await checkStock(session)).matches;
+    if (match) await saveMatchAnswer(session.database, match, "not_my_lot");
+    const change = await deleteStockItem(session, id);
+
+    if (change) await undoStockChange(session, change);
+
+    expect(await listMatchSections(session)).toEqual(["answered"]);
+  });
+
+  it("keeps a field that was written after the change", async () => {
+    const item = await addTestStockItem(session, { quantity: "4" });
+    const change = await consumeStockQuantity(session, item.id, "1");
+    await updateStockItem(session, item.id, { name: "Skyr" });
+
+    if (change) await undoStockChange(session, change);
+
+    expect(await listActiveStockItems(session.database)).toEqual([{ ...item, name: "Skyr" }]);
   });
 });

@@ -5,6 +5,7 @@ import {
   saveStockItems,
 } from "@db/repositories/stockRepository";
 import { subtractQuantity } from "@domain/stock/quantity";
+import { findChangedFields } from "@domain/stock/revision";
 import type { StockDraft, StockItem, StockStatus } from "@domain/stock/stockItem";
 
 import type { Session } from "../session";
@@ -75,11 +76,15 @@ export function deleteStockItem(session: Session, id: string) {
   return changeActiveItem(session, id, () => null);
 }
 
+/** Reverts only the fields that each change set, and inserts a deleted item again. */
 export function undoStockChanges(session: Session, changes: readonly StockChange[]): Promise<void> {
-  return saveStockItems(
-    session.database,
-    changes.map(({ before }) => before),
-  );
+  return session.database.runInTransaction(async (transaction) => {
+    for (const { before, after } of changes) {
+      const current = await findStockItem(transaction, before.id);
+      const item = current && after ? { ...current, ...findChangedFields(after, before) } : before;
+      await saveStockItems(transaction, [item]);
+    }
+  });
 }
 
 export function undoStockChange(session: Session, change: StockChange): Promise<void> {

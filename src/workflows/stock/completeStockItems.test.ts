@@ -1,11 +1,12 @@
-import { listActiveStockItems } from "@db/repositories/stockRepository";
+import { findStockItem, listActiveStockItems } from "@db/repositories/stockRepository";
 import { getFood } from "@domain/catalog/food";
 import { toLocalInstant } from "@domain/date/calendarDate";
 import type { StockDraft } from "@domain/stock/stockItem";
 import { createTestSession } from "@test/helpers/createTestSession";
-import { getDateIn, TODAY } from "@test/helpers/stockFixtures";
+import { addTestStockItem, getDateIn, TODAY } from "@test/helpers/stockFixtures";
 
 import { addStockItems } from "./addStockItems";
+import { discardStockItem } from "./changeStockItem";
 import { completeStockItems } from "./completeStockItems";
 import { suggestStockDraft } from "./suggestStockDraft";
 
@@ -36,6 +37,19 @@ describe("completeStockItems", () => {
       location: "fridge",
       expiryDate: getDateIn(getFood("milk").shelfLife.sealedDays ?? NaN),
       isDateEstimated: true,
+    });
+  });
+
+  it("names an item that was discarded before the lookup", async () => {
+    const session = await createTestSession();
+    const { id } = await addTestStockItem(session, PENDING);
+    await discardStockItem(session, id);
+
+    await completeStockItems(session.database, FOUND);
+
+    expect(await findStockItem(session.database, id)).toMatchObject({
+      ...FOUND,
+      status: "discarded",
     });
   });
 

@@ -1,16 +1,22 @@
 import type { Executor } from "@db/Database";
-import { getStockHistory } from "@db/repositories/stockHistoryRepository";
+import { getStockHistory, listUnnamedPastItems } from "@db/repositories/stockHistoryRepository";
 import { listActiveStockItems, saveStockItems } from "@db/repositories/stockRepository";
 import type { StockSubject } from "@domain/stock/stockItem";
 import { canCompleteDraft, completeDraft, getAddedDate } from "@domain/stock/suggestion";
 
-/** Gives the items stocked before the lookup of `subject` their name, food and suggested date. */
+/**
+ * Gives the items stocked before the lookup of `subject` their name, food and suggested date.
+ * Past items are included, since the waste summary and recall matches show their names.
+ */
 export async function completeStockItems(
   transaction: Executor,
   subject: StockSubject & { barcode: string },
 ): Promise<void> {
   const { barcode } = subject;
-  const items = await listActiveStockItems(transaction, { kind: "barcode", barcode });
+  const items = [
+    ...(await listActiveStockItems(transaction, { kind: "barcode", barcode })),
+    ...(await listUnnamedPastItems(transaction, barcode)),
+  ];
   const incompleteItems = items.filter((item) => canCompleteDraft(item, subject));
   if (incompleteItems.length === 0) return;
 
