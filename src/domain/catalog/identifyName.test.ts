@@ -91,6 +91,9 @@ describe("identifyName", () => {
     ["Chianti", "en", "drinks"],
     ["lait pour le corps", "fr", "hygiene"],
     ["paper plates", "en", "household"],
+    ["water filter", "en", "household"],
+    ["lime à ongles", "fr", "hygiene"],
+    ["comida para conejos", "es", "other"],
     ["screwdriver", "en", "other"],
   ])("gives %s a category without a food", (name, language, category) => {
     expect(identifyName(name, language)).toMatchObject({ foodId: null, category });
