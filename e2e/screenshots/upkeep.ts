@@ -2,7 +2,7 @@ import type { PreviewApp } from "../harness/PreviewApp";
 import type { Scenarios } from "../harness/Scenario";
 
 /** Matches the SQL of the review and of the summary. */
-const STOCK_READ_SOURCE = "due_date <=|FROM months";
+const STOCK_READ_SOURCE = "due_date BETWEEN|FROM months";
 
 function pressButton({ page }: PreviewApp, name: string) {
   return page.getByRole("button", { name, exact: true }).click();
@@ -54,6 +54,12 @@ export const scenarios: Scenarios = {
     await capture("use-by estimate");
     await answerItem(app, t("stock.actions.consume"));
     await capture("finished");
+  },
+
+  async "recalled item"(app) {
+    await app.seed("seedRecalls");
+    await app.setNow("2027-01-22T09:00:00Z");
+    await app.navigate("OverdueReview");
   },
 
   async waste(app, capture) {

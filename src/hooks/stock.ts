@@ -14,8 +14,9 @@ import { requestReminderPermission } from "@workflows/reminders/requestReminderP
 import { addStockItems } from "@workflows/stock/addStockItems";
 import { attachBarcode, findUnscannedStockItem } from "@workflows/stock/attachBarcode";
 import { updateStockItem } from "@workflows/stock/changeStockItem";
-import { readHomeSummary } from "@workflows/stock/readHomeSummary";
+import { HOME_SUMMARY_TABLES, readHomeSummary } from "@workflows/stock/readHomeSummary";
 import { readStockEntries, STOCK_ENTRY_TABLES } from "@workflows/stock/readStockEntries";
+import { dismissStockConflicts, type StockConflict } from "@workflows/stock/stockConflicts";
 import { suggestStockNames } from "@workflows/stock/suggestStockNames";
 
 import { useDatabaseQuery, usePagedDatabaseQuery } from "./useDatabaseQuery";
@@ -44,7 +45,7 @@ export function useHomeSummaryQuery() {
   const { warnDays } = useProfile();
   return useDatabaseQuery({
     queryKey: ["stock", "home", today, warnDays],
-    tables: STOCK_ENTRY_TABLES,
+    tables: HOME_SUMMARY_TABLES,
     subscribed: useIsFocused(),
     keepsPreviousData: true,
     read: ({ database }) => readHomeSummary(database, today, warnDays),
@@ -102,5 +103,11 @@ export function useAttachBarcodeMutation() {
   return useSessionMutation(
     ({ database }, { item, subject }: { item: StockItem; subject: StockSubject }) =>
       attachBarcode(database, item, subject),
+  );
+}
+
+export function useDismissConflictsMutation() {
+  return useSessionMutation(({ database }, conflicts: StockConflict[]) =>
+    dismissStockConflicts(database, conflicts),
   );
 }

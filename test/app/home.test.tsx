@@ -65,6 +65,17 @@ describe("Home", () => {
     expect(app.getRouteName()).toBe("OverdueReview");
   });
 
+  it("leads to an item that was scanned offline and has no name or date", async () => {
+    const { barcode } = BREAD;
+    const { user } = await renderHome([{ barcode, name: barcode, location: "pantry" }], {
+      isOnline: false,
+    });
+
+    await user.press(await screen.findByRole("button", { name: /1 item not identified yet/ }));
+
+    expect(await screen.findByText(barcode)).toBeOnTheScreen();
+  });
+
   it("shows a conflict that a lookup finds once the network returns", async () => {
     const { barcode } = BREAD;
     const { services } = await renderHome([{ barcode, name: barcode, foodId: null }], {
@@ -79,6 +90,18 @@ describe("Home", () => {
     expect(await screen.findByRole("button", { name: /doesn’t suit you/ })).toHaveTextContent(
       /wholemeal sandwich bread/,
     );
+  });
+
+  it("removes the conflict card when the user hides it", async () => {
+    const { user } = await renderHome([BREAD], {
+      profile: { allergens: ["gluten"] },
+      seed: (session) => seedProducts(session, ["wheatBread"]),
+    });
+    await user.press(await screen.findByRole("button", { name: /doesn’t suit you/ }));
+
+    await user.press(await screen.findByRole("button", { name: "Hide from Home" }));
+
+    await waitFor(() => expect(screen.queryAllByText(/doesn’t suit you/)).toEqual([]));
   });
 
   it.each([

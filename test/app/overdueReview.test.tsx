@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { findStockItem } from "@db/repositories/stockRepository";
 import type { StockDraft } from "@domain/stock/stockItem";
 
+import { buildBarcodeRecord, RECALLED_BARCODE, syncFeed } from "../helpers/recallFixtures";
 import { renderApp } from "../helpers/renderApp";
 import { addTestStockItem, getDateIn } from "../helpers/stockFixtures";
 
@@ -93,6 +94,20 @@ describe("the overdue review", () => {
     await app.user.press(screen.getByRole("button", { name: "Used" }));
     await screen.findByText(/That wasn’t saved/);
     expect(screen.getByRole("heading", { name: "Yogurt" })).toBeOnTheScreen();
+  });
+
+  it("points a recalled item to its recall instead of advising on its date", async () => {
+    const app = await renderApp({
+      async seed(session) {
+        await addTestStockItem(session, { barcode: RECALLED_BARCODE, expiryDate: getDateIn(-1) });
+        await syncFeed(session, [buildBarcodeRecord("r1")]);
+      },
+    });
+    app.navigate("OverdueReview");
+
+    await app.user.press(await screen.findByRole("button", { name: /^Check the recall/ }));
+
+    expect(app.getRouteName()).toBe("StockCheck");
   });
 
   it("says when nothing is overdue", async () => {

@@ -21,8 +21,7 @@ export function useStockItemDetails(item: StockItem, showsLocation: boolean): st
     if (dueDate === item.useWithinDate) return t("stock.row.useWithin", { date });
     if (item.isDateEstimated) return t("stock.row.estimated", { date });
     const isDateInBadge = formatRelativeDay(dueDate, today) === shortDate;
-    const dateType = t(`stock.row.${item.dateType}`);
-    return isDateInBadge ? dateType : `${dateType} ${date}`;
+    return isDateInBadge ? null : t(`stock.row.${item.dateType}`, { date });
   }
 
   const parts = [

@@ -44,4 +44,11 @@ export const STOCK_MIGRATION = `
   CREATE INDEX stock_items_by_name ON stock_items (name_key, added_at);
   CREATE INDEX stock_items_by_added_at ON stock_items (added_at, name_key);
   CREATE INDEX stock_items_by_ended_at ON stock_items (ended_at, status) WHERE ended_at IS NOT NULL;
+
+  -- The conflicts that Home no longer shows. rule_id is a profile allergen or a diet.
+  CREATE TABLE dismissed_conflicts (
+    barcode TEXT NOT NULL,
+    rule_id TEXT NOT NULL,
+    PRIMARY KEY (barcode, rule_id)
+  ) STRICT;
 `;

@@ -23,6 +23,8 @@ export type StockFilter =
   | { kind: "foods"; foodIds: readonly FoodId[] }
   /** Without a barcode, added since the instant `addedSince`, with one of `names` or `foodIds`. */
   | { kind: "unscanned"; addedSince: string; names: string[]; foodIds: FoodId[] }
+  /** Scanned, with neither a name nor a date yet. */
+  | { kind: "unidentified" }
   /** Due within the range, both ends included. An absent end is open. */
   | { kind: "due"; firstDate?: CalendarDate; lastDate?: CalendarDate };
 
@@ -56,6 +58,8 @@ function buildFilterCondition(filter: StockFilter): { sql: string; parameters: S
           JSON.stringify(filter.foodIds),
         ],
       };
+    case "unidentified":
+      return { sql: "due_date IS NULL AND name = barcode", parameters: [] };
     case "due":
       return {
         sql: "due_date BETWEEN ? AND ?",

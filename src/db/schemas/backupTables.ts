@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { dismissedConflictRowSchema } from "./dismissedConflictRow";
 import { productCorrectionRowSchema, productRowSchema } from "./productRows";
 import { profileRowSchema } from "./profileRow";
 import { recallAnswerRowSchema, recallNotificationRowSchema } from "./recallMatchRows";
@@ -20,6 +21,7 @@ export const BACKUP_ROW_SCHEMAS = {
   products: productRowSchema,
   product_corrections: productCorrectionRowSchema,
   stock_items: stockItemRowSchema,
+  dismissed_conflicts: dismissedConflictRowSchema,
   stores: storeRowSchema,
   shopping_lists: shoppingListRowSchema,
   list_items: listItemRowSchema,

@@ -39,6 +39,10 @@ const SEARCH_ENTRY_GETTERS: Record<Language, () => SearchEntry[]> = {
   es: createLazyValue(() => createSearchEntries("es")),
 };
 
+export function getSearchEntries(language: Language): SearchEntry[] {
+  return SEARCH_ENTRY_GETTERS[language]();
+}
+
 /** Lower is better: the whole name, the start of a name, the start of a synonym, a later word. */
 function rankEntry(
   { searchText, isSynonym }: SearchEntry,
@@ -60,7 +64,7 @@ export function searchFoods(text: string, language: Language, limit: number): Fo
   const entriesByRank: SearchEntry[][] = [];
   const matches = prefixes.reduce(
     (entries, prefix) => entries.filter((entry) => entry.searchText.includes(prefix)),
-    SEARCH_ENTRY_GETTERS[language](),
+    getSearchEntries(language),
   );
   for (const entry of matches)
     (entriesByRank[rankEntry(entry, query, singularQuery)] ??= []).push(entry);

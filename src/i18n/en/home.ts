@@ -16,6 +16,17 @@ export const home = {
     title_other: "{{count}} products don’t suit you",
     others_one: "{{count}} other",
     others_other: "{{count}} others",
+    explanation_one:
+      "Is it for someone else? Hide it from Home. It keeps its warning everywhere else.",
+    explanation_other:
+      "Are they for someone else? Hide them from Home. They keep their warning everywhere else.",
+    dismiss: "Hide from Home",
+  },
+  unidentified: {
+    title_one: "{{count}} item not identified yet",
+    title_other: "{{count}} items not identified yet",
+    message_one: "No reminder until it’s found online or you name it.",
+    message_other: "No reminders until they’re found online or you name them.",
   },
   useFirst: {
     title: "Use first",

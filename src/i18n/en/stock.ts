@@ -34,8 +34,8 @@ export const stock = {
     best_before: "Best before",
   },
   row: {
-    use_by: "use by",
-    best_before: "best before",
+    use_by: "use by {{date}}",
+    best_before: "best before {{date}}",
     estimated: "around {{date}}",
     useWithin: "until {{date}}",
     opened: "opened",

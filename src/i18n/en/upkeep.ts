@@ -21,6 +21,7 @@ export const upkeep = {
     progress: "{{position}} of {{total}}",
     stillHere: "Still here",
     changeDate: "Change the date",
+    recallAdvice: "Don’t use it before you’ve read the notice.",
     advice: {
       use_by: {
         title: "Past its use-by date",

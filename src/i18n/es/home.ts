@@ -19,6 +19,17 @@ export const home: Translation<typeof source> = {
     title_other: "{{count}} productos no te convienen",
     others_one: "{{count}} más",
     others_other: "{{count}} más",
+    explanation_one:
+      "¿Es para otra persona? Ocúltalo de Inicio. El aviso seguirá en el resto de la app.",
+    explanation_other:
+      "¿Son para otra persona? Ocúltalos de Inicio. El aviso seguirá en el resto de la app.",
+    dismiss: "Ocultar de Inicio",
+  },
+  unidentified: {
+    title_one: "{{count}} producto sin identificar",
+    title_other: "{{count}} productos sin identificar",
+    message_one: "No habrá avisos hasta que se encuentre en línea o le pongas nombre.",
+    message_other: "No habrá avisos hasta que se encuentren en línea o les pongas nombre.",
   },
   useFirst: {
     title: "Usa primero",

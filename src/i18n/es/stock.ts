@@ -37,8 +37,8 @@ export const stock: Translation<typeof source> = {
     best_before: "Consumo preferente",
   },
   row: {
-    use_by: "caduca",
-    best_before: "cons. pref.",
+    use_by: "caduca {{date}}",
+    best_before: "cons. pref. {{date}}",
     estimated: "hacia el {{date}}",
     useWithin: "hasta el {{date}}",
     opened: "abierto",

@@ -24,6 +24,7 @@ export const upkeep: Translation<typeof source> = {
     progress: "{{position}} de {{total}}",
     stillHere: "Sigue aquí",
     changeDate: "Cambiar la fecha",
+    recallAdvice: "No lo uses sin leer antes el aviso.",
     advice: {
       use_by: {
         title: "Ha caducado",

@@ -12,13 +12,24 @@ export const home: Translation<typeof source> = {
   },
   welcome: {
     title: "Scannez votre premier produit",
-    message: "Découvrez ce qu’il contient et recevez un rappel avant sa date limite.",
+    message: "Découvrez ce qu’il contient et recevez une alerte avant sa date limite.",
   },
   conflicts: {
     title_one: "Un produit ne vous convient pas",
     title_other: "{{count}} produits ne vous conviennent pas",
     others_one: "{{count}} autre",
     others_other: "{{count}} autres",
+    explanation_one:
+      "Il est pour quelqu’un d’autre ? Masquez-le de l’accueil. Il reste signalé partout ailleurs.",
+    explanation_other:
+      "Ils sont pour quelqu’un d’autre ? Masquez-les de l’accueil. Ils restent signalés partout ailleurs.",
+    dismiss: "Masquer de l’accueil",
+  },
+  unidentified: {
+    title_one: "{{count}} produit à identifier",
+    title_other: "{{count}} produits à identifier",
+    message_one: "Pas d’alerte tant qu’il n’est pas trouvé en ligne ou nommé.",
+    message_other: "Pas d’alerte tant qu’ils ne sont pas trouvés en ligne ou nommés.",
   },
   useFirst: {
     title: "À utiliser d’abord",
@@ -34,7 +45,7 @@ export const home: Translation<typeof source> = {
   nothingDue: {
     title: "Rien à consommer d’urgence",
     next: "Prochaine date : {{name}}, le {{date}}",
-    noDates: "Ajoutez une date à un produit pour recevoir un rappel à temps.",
+    noDates: "Ajoutez une date à un produit pour recevoir une alerte à temps.",
     emptyStock: "Scannez vos prochaines courses en les rangeant.",
   },
 };

@@ -15,7 +15,7 @@ export const stock: Translation<typeof source> = {
   empty: {
     fridge: {
       title: "Votre frigo est vide",
-      message: "Ajoutez son contenu pour recevoir un rappel avant la date limite.",
+      message: "Ajoutez son contenu pour recevoir une alerte avant la date limite.",
     },
     freezer: {
       title: "Votre congélateur est vide",
@@ -37,8 +37,8 @@ export const stock: Translation<typeof source> = {
     best_before: "De préférence avant",
   },
   row: {
-    use_by: "DLC",
-    best_before: "DDM",
+    use_by: "DLC {{date}}",
+    best_before: "DDM {{date}}",
     estimated: "vers le {{date}}",
     useWithin: "jusqu’au {{date}}",
     opened: "entamé",

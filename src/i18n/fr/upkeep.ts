@@ -24,6 +24,7 @@ export const upkeep: Translation<typeof source> = {
     progress: "{{position}} sur {{total}}",
     stillHere: "Toujours là",
     changeDate: "Modifier la date",
+    recallAdvice: "Ne l’utilisez pas avant d’avoir lu la fiche.",
     advice: {
       use_by: {
         title: "Date limite dépassée",

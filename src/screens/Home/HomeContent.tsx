@@ -10,22 +10,26 @@ import { useRecallBadgeCount } from "@hooks/useRecallBadgeCount";
 import type { HomeSummary } from "@workflows/stock/readHomeSummary";
 
 import { ConflictCard } from "./components/ConflictCard";
+import { UnidentifiedCard } from "./components/UnidentifiedCard";
 import { UseFirstSection } from "./components/UseFirstSection";
 
 export function HomeContent({ summary }: { summary: HomeSummary }) {
-  const hasWarning = useRecallBadgeCount() > 0 || summary.conflicts.length > 0;
+  const hasRecall = useRecallBadgeCount() > 0;
+  const hasConflictCard = summary.conflicts.length > 0;
+  const hasConflictRow = summary.soonEntries.some(({ verdict }) => verdict?.status === "conflict");
   return (
     <>
       <ScrollContent hasFloatingAction>
         <RecallAlertCard />
-        <ConflictCard conflicts={summary.conflicts} />
+        {hasConflictCard ? <ConflictCard conflicts={summary.conflicts} /> : null}
+        <UnidentifiedCard items={summary.unidentifiedItems} />
         <UseFirstSection summary={summary} />
         <TopRecipeCard />
         <Row isWrapping align="stretch" gap="md">
           <ToBuyTile />
           <WasteTile />
         </Row>
-        {hasWarning ? null : <AdSlot />}
+        {hasRecall || hasConflictCard || hasConflictRow ? null : <AdSlot />}
       </ScrollContent>
       <ScanAction />
     </>

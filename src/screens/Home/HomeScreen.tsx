@@ -18,6 +18,7 @@ import type { HomeSummary } from "@workflows/stock/readHomeSummary";
 
 import { HomeContent } from "./HomeContent";
 import { HomeWelcome } from "./HomeWelcome";
+import { useCatalogWarmUp } from "./hooks/useCatalogWarmUp";
 
 function getHeadline(summary: HomeSummary | undefined, t: TFunction): string {
   if (!summary) return t("common.tabs.Home");
@@ -34,6 +35,7 @@ export function HomeScreen() {
   const today = useToday();
   const query = useHomeSummaryQuery();
   const [isAdding, setIsAdding] = useState(false);
+  useCatalogWarmUp(query.isSuccess);
 
   const header = (
     <TabHeader

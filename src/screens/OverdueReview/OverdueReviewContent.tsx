@@ -12,6 +12,7 @@ import type { StockEntry } from "@workflows/stock/readStockEntries";
 
 import { OverdueAdvice } from "./components/OverdueAdvice";
 import { OverdueItemCard } from "./components/OverdueItemCard";
+import { RecallAdvice } from "./components/RecallAdvice";
 
 type OverdueReviewContentProps = {
   entry: StockEntry;
@@ -48,7 +49,7 @@ export function OverdueReviewContent({
         </Row>
         <OverdueItemCard entry={entry} onEdit={() => setEditedItem(item)} />
         {/* "Often still good" must not appear under a recall. */}
-        {recallKind ? null : <OverdueAdvice item={item} />}
+        {recallKind ? <RecallAdvice /> : <OverdueAdvice item={item} />}
       </ScrollContent>
       <StockItemSheet
         target={editedItem && { kind: "edit", item: editedItem }}

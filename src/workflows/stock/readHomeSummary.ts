@@ -1,15 +1,14 @@
 import type { Executor } from "@db/Database";
+import { DISMISSED_CONFLICT_TABLE } from "@db/repositories/dismissedConflictRepository";
 import { hasStockHistory } from "@db/repositories/stockHistoryRepository";
 import { countActiveStockItems, listActiveStockItems } from "@db/repositories/stockRepository";
 import { addCalendarDays, type CalendarDate } from "@domain/date/calendarDate";
 import type { StockItem } from "@domain/stock/stockItem";
 
-import {
-  readStockConflicts,
-  readStockEntries,
-  type StockConflict,
-  type StockEntry,
-} from "./readStockEntries";
+import { readStockEntries, STOCK_ENTRY_TABLES, type StockEntry } from "./readStockEntries";
+import { readStockConflicts, type StockConflict } from "./stockConflicts";
+
+export const HOME_SUMMARY_TABLES = [...STOCK_ENTRY_TABLES, DISMISSED_CONFLICT_TABLE];
 
 const SOON_ENTRY_COUNT = 3;
 
@@ -22,6 +21,8 @@ export type HomeSummary = {
   soonEntries: StockEntry[];
   /** The first item due after the warning window. */
   nextItem: StockItem | null;
+  /** Scanned items that can get no reminder until they are looked up or named. */
+  unidentifiedItems: StockItem[];
   conflicts: StockConflict[];
 };
 
@@ -45,6 +46,7 @@ export async function readHomeSummary(
     soonCount: await countActiveStockItems(executor, soon),
     soonEntries: await readStockEntries(executor, soon, { limit: SOON_ENTRY_COUNT, offset: 0 }),
     nextItem,
+    unidentifiedItems: await listActiveStockItems(executor, { kind: "unidentified" }),
     conflicts: await readStockConflicts(executor),
   };
 }

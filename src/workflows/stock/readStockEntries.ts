@@ -4,7 +4,6 @@ import { getProfile } from "@db/repositories/profileRepository";
 import { getOpenMatchKinds, OPEN_MATCH_TABLES } from "@db/repositories/recallMatchRepository";
 import {
   listActiveStockItems,
-  listStockBarcodes,
   STOCK_TABLE,
   type StockFilter,
   type StockRange,
@@ -55,16 +54,4 @@ export async function readStockEntries(
     verdict: getItemVerdict(item, products, profile),
     recallKind: recallKinds.get(item.id) ?? null,
   }));
-}
-
-export type StockConflict = { product: ProductSummary; verdict: SafetyVerdict };
-
-/** The products in stock that conflict with the profile. */
-export async function readStockConflicts(executor: Executor): Promise<StockConflict[]> {
-  const profile = await getProfile(executor);
-  if (!hasDietaryRules(profile)) return [];
-  const products = await getProductSummaries(executor, await listStockBarcodes(executor));
-  return [...products.values()]
-    .map((product) => ({ product, verdict: getSafetyVerdict(product.analysis, profile) }))
-    .filter(({ verdict }) => verdict.status === "conflict");
 }

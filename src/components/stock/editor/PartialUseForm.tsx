@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -31,6 +32,7 @@ export function PartialUseForm({ item, onBack }: { item: StockItem; onBack: () =
   const { formatDecimalInput, formatQuantity } = useFormatters();
   const closeSheet = useCloseSheet();
   const { consumePart } = useStockActions();
+  const [isSaving, setIsSaving] = useState(false);
   const quantitySchema = createQuantityFieldSchema(language);
   const formatFraction = (divisor: number) =>
     formatDecimalInput(divideQuantity(item.quantity, divisor));
@@ -44,14 +46,18 @@ export function PartialUseForm({ item, onBack }: { item: StockItem; onBack: () =
     quantitySchema.safeParse(field.value).data ?? "0",
   );
 
+  function saveUsedQuantity({ quantity }: { quantity: string }) {
+    setIsSaving(true);
+    consumePart(item, quantity, { onSuccess: closeSheet, onError: () => setIsSaving(false) });
+  }
+
   const footer = (
     <ButtonRow>
       <Button variant="neutral" label={t("common.actions.back")} onPress={onBack} />
       <Button
         label={t("stock.partialUse.confirm")}
-        onPress={handleSubmit(({ quantity }) =>
-          consumePart(item, quantity, { onSuccess: closeSheet }),
-        )}
+        isBusy={isSaving}
+        onPress={handleSubmit(saveUsedQuantity)}
       />
     </ButtonRow>
   );

@@ -11,6 +11,7 @@ import { useStockItemDetails } from "@components/stock/useStockItemDetails";
 import { Text } from "@components/typography/Text";
 import { RADII, SPACING } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
+import { getDueDate } from "@domain/expiry/expiryState";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import type { StockEntry } from "@workflows/stock/readStockEntries";
 
@@ -22,6 +23,8 @@ export function OverdueItemCard({ entry, onEdit }: { entry: StockEntry; onEdit: 
   const isCompact = useIsCompactLayout();
   const { item } = entry;
   const details = useStockItemDetails(item, true);
+  // A use-within date follows from opening or thawing, and no other date can override it.
+  const canChangeDate = getDueDate(item) !== item.useWithinDate;
 
   return (
     <Animated.View
@@ -47,8 +50,8 @@ export function OverdueItemCard({ entry, onEdit }: { entry: StockEntry; onEdit: 
       <Button
         variant="plain"
         size="small"
-        icon="calendar-edit"
-        label={t("upkeep.review.changeDate")}
+        icon={canChangeDate ? "calendar-edit" : "pencil-outline"}
+        label={t(canChangeDate ? "upkeep.review.changeDate" : "common.actions.edit")}
         onPress={onEdit}
       />
     </Animated.View>
