@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
 import type { RecallSubject } from "@domain/recalls/recallMatch";
@@ -10,11 +10,8 @@ type RecallAndStatusProps = { subject: RecallSubject; children: ReactNode };
 export function RecallAndStatus({ subject, children }: RecallAndStatusProps) {
   const { data: recalls } = useProductRecallsQuery(subject);
   const isRecalled = recalls?.some(({ isEarlier }) => !isEarlier) ?? false;
-  return (
-    <>
-      {isRecalled ? <ProductRecallNotice subject={subject} /> : null}
-      {children}
-      {isRecalled ? null : <ProductRecallNotice subject={subject} />}
-    </>
-  );
+  // The keys keep both mounted when they swap, so that neither vibrates or announces twice.
+  const notice = <ProductRecallNotice key="recall" subject={subject} />;
+  const status = <Fragment key="status">{children}</Fragment>;
+  return isRecalled ? [notice, status] : [status, notice];
 }
