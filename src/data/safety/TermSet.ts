@@ -23,10 +23,12 @@ export type TermSet = {
    * or calls them free of the substance.
    */
   prepared?: PhraseLists;
-  /** Like `prepared`, but only as a whole ingredient: "flour", and not "lentil flour". */
+  /** Like `prepared`, unless another food qualifies it: "organic flour", and not "lentil flour". */
   standalone?: PhraseLists;
   /** Phrases that only suggest it, and lead to a caution. */
   ambiguous?: PhraseLists;
+  /** Like `prepared`, for preparations that only sometimes contain it, and lead to a caution. */
+  ambiguousPrepared?: PhraseLists;
   /** Phrases that hold a term without being the substance. Other substances still match inside. */
   lookAlikes?: PhraseLists;
 };

@@ -81,6 +81,35 @@ export const MARKERS = {
 
 export type MarkerKind = keyof typeof MARKERS;
 
+/** Phrases that withdraw the free-from claim after them: "cannot guarantee nut free". */
+export const CLAIM_DENIALS: PhraseLists = {
+  en: `cannot, can not|t, no guarantee, unable to, is|are not,
+    not guarantee|guaranteed|certified|considered|made|produced|packed|manufactured,
+    not gluten|wheat|nut|peanut|dairy|milk|lactose|egg|soy|soya|sesame`,
+  fr: `non|pas garanti|garantie|certifié|certifiée, ne peut|peuvent|pouvons|garantit|garantissons,
+    n est pas`,
+  es: `no garantiza|garantizamos|garantizado|certificado|podemos|es|está,
+    no se garantiza|puede`,
+};
+
+/** Words that describe a food without saying what it is made from: "organic flour", "farine T55". */
+export const DESCRIPTIVE_WORDS: PhraseLists = {
+  en: `bakers, boiled, brown, cake, calcium, carbonate, cooked, dried, dry, egg, fine, fresh, fried,
+    frozen, grain, ground, iron, niacin, pastry, precooked, refined, sliced, soft, stoneground,
+    strong, thiamin, thiamine, toasted, tortilla, white, whole, wholegrain, wholemeal`,
+  fr: `affiné, alaska, blanc, blanche, campagne, complet, complète, cuit, cuite, décortiqué,
+    décortiquée, entier, entière, fin, fine, fraîche, frais, française, grosse, gruau, label, meule,
+    mie, moyenne, pâtissière, précuit, précuite, sec, sèche, semi, spécial, supérieure, surgelé,
+    surgelée, t, tradition, type`,
+  es: `blanca, blanco, cocida, cocido, congelada, congelado, ecológica, ecológico, fina, fresca,
+    fresco, integral, miga, panificable, pasteurizada, precocida, precocido, refinada, repostería,
+    seca, seco, tipo`,
+  other: "bio, biologique, organic",
+};
+
+/** Words after which a name lists what a food comes with: "pain aux noix" is still bread. */
+export const ACCOMPANIMENT_WORDS = "with, à, au, aux, avec, al, con";
+
 /** Words that may stand between a marker and its term. */
 export const LINKING_WORDS = `a, à, added, ajouté, al, any, au, d, de, del, des, du, el, l, la, le,
   of, the, trace, traza`;

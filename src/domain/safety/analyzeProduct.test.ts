@@ -140,6 +140,7 @@ describe("data gaps", () => {
     ["random letters", "qsdf jklm wxcv"],
     ["a placeholder", "See the packaging"],
     ["storage advice", "À conserver dans un endroit frais et sec après ouverture"],
+    ["storage advice made of ingredient words", "Keep frozen"],
     ["an address", "Distribuido por Hermanos Vidal, calle Mayor 12"],
     ["a nutrition table", "Energy 412 kcal, fat 9 g, sugars 11 g, protein 7 g, salt 1 g"],
     ["a trace warning alone", "May contain nuts and milk."],
@@ -148,6 +149,11 @@ describe("data gaps", () => {
     ["a heading alone", "Ingredients:"],
   ])("cannot verify %s", (_kind, text) => {
     expect(analyzeRecord({ lang: "en", ingredients_text: text }).dataGap).toBe("unreadable");
+  });
+
+  it("does not take nutritional yeast for a nutrition table", () => {
+    const analysis = analyzeRecord({ ingredients_text: "Water, nutritional yeast, salt" });
+    expect(analysis.dataGap).toBeNull();
   });
 
   it("cannot verify a language that the provider has not analysed", () => {

@@ -14,7 +14,7 @@ import {
 import type { ProductFacts } from "../product/productFacts";
 
 /** Increment when a rule, a term or a stored type changes, so that stored analyses are recomputed. */
-export const ANALYZER_VERSION = 1;
+export const ANALYZER_VERSION = 2;
 
 export const MAX_INGREDIENTS_LENGTH = 20_000;
 

@@ -9,6 +9,7 @@ const MAX_WORDS_LENGTH = 40;
 function formatWords(printedWords: string): string {
   return printedWords
     .slice(0, MAX_WORDS_LENGTH)
+    .replace(/-\s+/g, "-")
     .replace(/[_*\s]+/g, " ")
     .replace(/(['’]) /g, "$1")
     .toLowerCase()

@@ -11,7 +11,7 @@ export const rennet: TermSet = {
 
 export const carmine: TermSet = {
   certain: {
-    en: "carmine, cochineal, carminic acid",
+    en: "carmine, cochineal, carminic acid, natural red 4",
     fr: "carmin, cochenille, acide carminique",
     es: "cochinilla, ácido carmínico",
     codes: "e|ins|sin|colour|color 120, colour|color ( 120, ci 75470",

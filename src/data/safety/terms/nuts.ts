@@ -2,7 +2,7 @@ import type { TermSet } from "../TermSet";
 
 export const peanuts: TermSet = {
   certain: {
-    en: "peanut, groundnut, ground nut oil, monkey nut, pea nut, goober",
+    en: "peanut, groundnut, ground nut oil, monkey nut, pea nut, goober, earthnut",
     fr: "arachide, cacahuète, cacahouète, cacahouette, cacahuette",
     es: "cacahuate, cacahué, maní, manises, cacahuet",
     latin: "arachis",
@@ -14,7 +14,7 @@ export const treeNuts: TermSet = {
   certain: {
     en: `nut, treenut, tree nut, almond, hazelnut, hazel nut, filbert, cobnut, walnut, cashew,
       cashewnut, cashew nut, pecan, pecan nut, pistachio, pistachio nut, macadamia, macadamia nut,
-      brazil nut, brazilnut, queensland nut, hickory nut, marzipan, gianduja, shell fruit`,
+      brazil nut, brazilnut, queensland nut, hickory nut, marzipan, gianduja, shell fruit, nutella`,
     fr: `fruit à coque, fruit a écale, fruit de|en coque, fruit coque, fruit sec à coque, noix,
       amande, noisette, aveline, cajou, pacane, pistache, massepain, noix de cajou|pécan|macadamia,
       noix du brésil, amandon, orgeat`,
@@ -30,11 +30,12 @@ export const treeNuts: TermSet = {
     es: "turrón, turrones, guirlache",
   },
   ambiguous: {
-    en: "pine nut|kernel, pinenut, amaretto, pesto",
+    en: "pine nut|kernel, pinenut, amaretto, pesto, candlenut, pili nut, persipan",
     fr: "fruit sec, pignon",
     es: "piñón, piñones",
     latin: "argania",
   },
+  ambiguousPrepared: { fr: "dragée", es: "garrapiñada, romesco" },
   lookAlikes: {
     en: `coco|coconut|nutmeg|tiger|kola|cola|shea|pea|monkey|butter|betel|soap|corn|soy|palm|chest nut,
       ground nut oil, shea|coconut ) nut, parkii|nucifera nut, cashew apple, nut meg`,

@@ -3,13 +3,14 @@ import type { TermSet } from "../TermSet";
 export const soy: TermSet = {
   certain: {
     en: `soy, soya, soybean, soyabean, soymilk, soy|soya bean, tofu, tempeh, edamame, miso, natto,
-      shoyu, tamari, okara, yuba, kinako, bean curd`,
+      shoyu, tamari, okara, yuba, kinako, bean curd, doenjang, doubanjiang, kecap, ketjap`,
     fr: "soja, tonyu",
     latin: "glycine max",
     codes: "e|ins|sin 426",
     other: "soia, sojja",
   },
-  prepared: { en: "teriyaki, hoisin, textured vegetable protein" },
+  prepared: { en: "teriyaki, hoisin, textured vegetable protein, gochujang, ponzu" },
+  ambiguousPrepared: { en: "hydrolysed|hydrolyzed vegetable|plant protein" },
 };
 
 export const celery: TermSet = {
@@ -34,7 +35,8 @@ export const mustard: TermSet = {
 
 export const sesame: TermSet = {
   certain: {
-    en: "sesame, sesameseed, tahini, tahina, gingelly, benne seed, gomasio, gomashio",
+    en: `sesame, sesameseed, tahini, tahina, gingelly, benne seed, gomasio, gomashio, simsim,
+      til oil|seed`,
     fr: "tahin, tahiné",
     es: "sésamo, ajonjolí",
     latin: "sesamum",

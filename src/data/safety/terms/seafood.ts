@@ -12,7 +12,7 @@ export const fish: TermSet = {
       pilchard, plaice, pollack, pollock, redfish, roe, saithe, salmon, sardine, sardinella, shark,
       skate, skipjack, smelt, snapper, sole, sprat, sturgeon, swordfish, tilapia, trout, tuna,
       albacore, yellowfin, turbot, whitebait, whiting, zander, isinglass, surimi, katsuobushi,
-      dashi, tarama, taramasalata`,
+      dashi, tarama, taramasalata, fishcake, gravlax, kingfish, lox, nam pla, rockfish, wahoo`,
     fr: `poisson, aiglefin, églefin, anchois, anguille, baudroie, bonite, brochet, cabillaud,
       capelan, carpe, carrelet, chinchard, colin, congre, daurade, dorade royale|grise|rose,
       éperlan, espadon, esturgeon, flétan, grenadier de patagonie, grondin, hareng,
@@ -20,7 +20,7 @@ export const fish: TermSet = {
       maquereau, merlan, merlu, mérou, morue, omble, panga, perche, plie, raie, rascasse, requin,
       rouget, roussette, saint pierre, sandre, saumon, saumonette, sébaste, tacaud, thon, truite,
       bar commun|sauvage, filet de bar|lieu|dorade|julienne, poutargue, boutargue, nuoc mam,
-      brandade, anchoïade`,
+      brandade, anchoïade, thazard, vivaneau`,
     es: `pescado, pez, peces, abadejo, anchoa, anchoveta, anguila, angula, arenque, atún, atunes,
       bacalao, bacaladilla, besugo, boquerón, boquerones, caballa, cabracho, cazón, congrio,
       corvina, emperador, fletán, fogonero, gallineta, hueva, jurel, lenguado, lubina, melva,
@@ -30,7 +30,7 @@ export const fish: TermSet = {
       merluccius, theragra, pollachius, melanogrammus, pangasianodon, oreochromis, piscum, gadi`,
   },
   prepared: { en: "worcestershire, worcester sauce", fr: "bouillabaisse" },
-  standalone: { fr: "lieu, dorade", es: "dorada" },
+  standalone: { fr: "lieu, dorade", es: "dorada, raya, gulas" },
   ambiguous: MIXED_SEAFOOD,
   lookAlikes: {
     en: "sole ingredient|source, shell|cuttle|cray|jelly fish, roe deer",
@@ -42,7 +42,7 @@ export const fish: TermSet = {
 export const crustaceans: TermSet = {
   certain: {
     en: `crustacean, crustacea, shellfish, shell fish, crab, crabmeat, crayfish, crawfish, krill,
-      langoustine, lobster, prawn, scampi, shrimp, barnacle`,
+      langoustine, lobster, prawn, scampi, shrimp, barnacle, belacan, terasi`,
     fr: `crustacé, crabe, crevette, écrevisse, étrille, gambas, homard, langouste, araignée de mer,
       chair|pince de tourteau`,
     es: `crustáceo, marisco, bogavante, buey de mar, camarón, camarones, cangrejo, carabinero,
@@ -52,6 +52,7 @@ export const crustaceans: TermSet = {
   },
   standalone: { fr: "tourteau" },
   ambiguous: { ...MIXED_SEAFOOD, latin: "chitosan, chitin, glucosamine" },
+  ambiguousPrepared: { fr: "bisque, sauce nantua|armoricaine" },
   lookAlikes: { en: "crab apple, lobster mushroom" },
 };
 
@@ -61,10 +62,10 @@ export const molluscs: TermSet = {
       octopus, oyster, periwinkle, scallop, snail, squid, whelk, winkle`,
     fr: `mollusque, amande de mer, bigorneau, bulot, calamar, calmar, coquillage, encornet,
       escargot, huître, moule, ormeau, palourde, pétoncle, pieuvre, poulpe, praire, seiche, supion,
-      telline, saint|st jacques`,
+      telline, saint|st jacques, clovisse`,
     es: `molusco, almeja, berberecho, bígaro, calamares, caracol, caracoles, chipirón, chipirones,
       chirla, coquina, jibia, mejillón, mejillones, navaja, ostión, ostiones, ostra, pota, potón,
-      pulpo, sepia, vieira, volandeira, zamburiña`,
+      pulpo, sepia, vieira, volandeira, zamburiña, rabas`,
     latin: `mytilus, crassostrea, ostrea, pecten, loligo, dosidicus, illex, helix aspersa|pomatia,
       perna canaliculus, zygochlamys, argopecten, placopecten, chlamys`,
   },

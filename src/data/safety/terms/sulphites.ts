@@ -11,7 +11,8 @@ export const sulphites: TermSet = {
       hydrogénosulfite`,
     es: `sulfito, bisulfito, disulfito, metabisulfito, dióxido|bióxido de azufre,
       anhídrido sulfuroso`,
-    codes: `e|ins|sin|preservative|antioxidant|conservateur|conservador|conservante ${NUMBERS}`,
+    codes: `e|ins|sin|preservative|antioxidant|conservateur|conservador|conservante ${NUMBERS},
+      so 2`,
   },
   // Australian packs print additive numbers without a prefix.
   standalone: { codes: NUMBERS },

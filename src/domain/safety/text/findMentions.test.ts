@@ -27,6 +27,23 @@ describe("negations", () => {
     expect(findInText(text)).toEqual(["milk"]);
   });
 
+  it.each([
+    "Free from gluten, milk, sugar, salt",
+    "Garanti sans gluten, lait, sucre, sel",
+    "Libre de gluten, leche, azúcar, sal",
+  ])("does not negate the ingredients after the claim in %j", (text) => {
+    expect(findInText(text)).toEqual(["milk"]);
+  });
+
+  it.each([
+    "Rice. Cannot guarantee gluten free.",
+    "Rice. Not made in a gluten-free facility.",
+    "Riz. Non garanti sans gluten.",
+    "Arroz. No se garantiza la ausencia de gluten.",
+  ])("reports the denied claim in %j as a trace", (text) => {
+    expect(findInText(text, "trace")).toEqual(["gluten"]);
+  });
+
   it.each(["lactose-free milk", "lait sans lactose", "leche sin lactosa"])(
     "keeps the milk of %j",
     (text) => {
@@ -98,6 +115,29 @@ describe("preparations", () => {
   );
 
   it.each([
+    "strong white flour",
+    "flour (calcium, iron, niacin)",
+    "farine T55",
+    "pain de campagne à l’ail",
+    "harina de repostería",
+  ])("is not misled by the description in %j", (text) => {
+    expect(findInText(text)).toEqual(["gluten"]);
+  });
+
+  it.each([
+    "organic lentil flour",
+    "flour (rice)",
+    "farine complète de riz",
+    "harina fina de maíz",
+  ])("follows the stated source in %j", (text) => {
+    expect(findInText(text)).toEqual([]);
+  });
+
+  it("does not take brackets without a food for the recipe", () => {
+    expect(findInText("chapelure (origine France, bio)")).toEqual(["gluten"]);
+  });
+
+  it.each([
     "biscuit 20% (rice flour, sugar)",
     "chapelure (farine de maïs, sel)",
     "galleta (12%) (harina de arroz, azúcar)",
@@ -135,6 +175,22 @@ describe("uncertain ingredients", () => {
       expect(findInText(text, "possible")).toEqual(["gluten"]);
     },
   );
+
+  it.each(["soy sauce", "sauce soja", "salsa de soja"])("reports %j as possible gluten", (text) => {
+    expect(findInText(text, "possible")).toEqual(["gluten"]);
+  });
+
+  it("follows the listed recipe of a sauce that only sometimes holds gluten", () => {
+    expect(findInText("soy sauce (water, soya beans, salt)", "possible")).toEqual([]);
+  });
+
+  it.each([
+    "Rice. Not suitable for coeliacs.",
+    "Riz. Ne convient pas aux personnes cœliaques.",
+    "Arroz. No apto para celíacos.",
+  ])("reports the warning in %j as possible gluten", (text) => {
+    expect(findInText(text, "possible")).toEqual(["gluten"]);
+  });
 
   it.each(["bacon flavouring", "arôme naturel de jambon", "sabor a jamón"])(
     "reports %j as possible pork",

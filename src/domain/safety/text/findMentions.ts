@@ -1,9 +1,10 @@
 import { isAllergen, type Substance } from "@data/safety/substances";
 
 import type { TermMatch } from "./findTerms";
-import { isConjunction, type ParsedText } from "./parseText";
+import type { ParsedText } from "./parseText";
+import { hasOwnIngredients, isPreparation, isWholeIngredient } from "./preparations";
 import { findQualifiers, type Qualifier } from "./qualifiers";
-import { isWord, type Token } from "./tokenize";
+import { isWord } from "./tokenize";
 import { findTraceClauses } from "./traceClauses";
 import type { EvidenceKind } from "../productAnalysis";
 
@@ -31,33 +32,6 @@ const SPECIES_SUBSTANCES: Substance[] = ["pork", "meat", "fish", "crustaceans", 
 
 /** How far, in tokens, a term looks for the words that modify it. */
 const CONTEXT_LENGTH = 8;
-const MAX_ADJECTIVE_COUNT = 4;
-
-/** Tells whether a list in brackets follows, as in "biscuit 20% (rice flour, sugar)". */
-function hasOwnIngredients(tokens: Token[], { end }: TermMatch): boolean {
-  const followingTokens = tokens.slice(end, end + 2 * CONTEXT_LENGTH);
-  let depth = 0;
-  let adjectiveCount = 0;
-  for (const token of followingTokens) {
-    if (token.kind === ",") return depth > 0;
-    if (token.kind === "(") depth += 1;
-    if (token.kind === ")") depth -= 1;
-    if (depth < 0 || token.kind === ".") return false;
-    if (depth > 0 || !isWord(token)) continue;
-    // Past these, the brackets belong to another ingredient.
-    adjectiveCount += 1;
-    if (adjectiveCount > MAX_ADJECTIVE_COUNT || isConjunction(token)) return false;
-  }
-  return false;
-}
-
-function isWholeIngredient(tokens: Token[], { start, end }: TermMatch): boolean {
-  const isQualifiedInBrackets = tokens[end]?.kind === "(" && isWord(tokens[end + 1]);
-  const isQuantity = tokens[start]?.kind === "number" && tokens[start - 1]?.kind !== "(";
-  return (
-    !isWord(tokens[start - 1]) && !isWord(tokens[end]) && !isQualifiedInBrackets && !isQuantity
-  );
-}
 
 /** Returns the other terms near `terms[termIndex]` with no punctuation in between. */
 function findNeighbours({ tokens, terms }: ParsedText, term: TermMatch, termIndex: number) {
@@ -72,10 +46,6 @@ function findNeighbours({ tokens, terms }: ParsedText, term: TermMatch, termInde
     });
 }
 
-function isPreparation({ kind }: TermMatch): boolean {
-  return kind === "prepared" || kind === "standalone";
-}
-
 function isRuledOut(
   text: ParsedText,
   term: TermMatch,
@@ -85,10 +55,10 @@ function isRuledOut(
   const qualifier = qualifiers.get(term.start);
   if (term.kind === "lookAlikes" || qualifier === "negated") return true;
   if (qualifier === "imitation" && IMITATED_SUBSTANCES.includes(term.substance)) return true;
-  if (term.kind === "standalone" && !isWholeIngredient(text.tokens, term)) return true;
+  if (term.kind === "standalone" && !isWholeIngredient(text, term)) return true;
   // The alcohol of a beer comes from fermentation, so its ingredients do not show it.
   const isFullyListed = term.substance !== "alcohol";
-  if (isPreparation(term) && isFullyListed && hasOwnIngredients(text.tokens, term)) return true;
+  if (isPreparation(term) && isFullyListed && hasOwnIngredients(text, term)) return true;
   if (!isPreparation(term) && term.substance !== "unspecified_meat") return false;
 
   return findNeighbours(text, term, termIndex).some((other) => {
@@ -102,10 +72,11 @@ function isRuledOut(
 }
 
 function getEvidence(term: TermMatch, isTrace: boolean, qualifier?: Qualifier): EvidenceKind {
-  if (isTrace) return "trace";
+  if (isTrace || qualifier === "denied") return "trace";
   // A hazelnut flavour can hold enough hazelnut to matter, so only diets get the benefit of doubt.
   const isOnlyFlavour = qualifier === "flavour" && !isAllergen(term.substance);
-  return term.kind === "ambiguous" || isOnlyFlavour ? "possible" : "ingredient";
+  const isAmbiguous = term.kind === "ambiguous" || term.kind === "ambiguousPrepared";
+  return isAmbiguous || isOnlyFlavour ? "possible" : "ingredient";
 }
 
 /** Returns what `text` says is, or may be, in the product, in order. Linear in its length. */

@@ -65,6 +65,13 @@ describe("word boundaries", () => {
 });
 
 describe("spelling", () => {
+  it.each(["ha-\nzelnuts, salt", "noi- settes", "ave\u00ADllanas"])(
+    "joins the word that a line end splits in %j",
+    (text) => {
+      expect(findInText(text)).toEqual(["tree_nuts"]);
+    },
+  );
+
   it.each([
     ["a ligature", "ŒUFS", "eggs"],
     ["a spelled-out ligature", "oeufs", "eggs"],

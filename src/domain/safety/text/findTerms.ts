@@ -15,7 +15,14 @@ type FragmentEntry = TermEntry & { fragment: string };
 export type TermMatch = TermEntry & TokenRange;
 
 /** Between phrases of equal length, the earlier kind decides. */
-const TERM_KINDS = ["lookAlikes", "certain", "prepared", "standalone", "ambiguous"] as const;
+const TERM_KINDS = [
+  "lookAlikes",
+  "certain",
+  "prepared",
+  "standalone",
+  "ambiguous",
+  "ambiguousPrepared",
+] as const;
 const FRAGMENT_KEY_LENGTH = 3;
 
 export const isCommonWord = defineWordSet(COMMON_INGREDIENT_WORDS);

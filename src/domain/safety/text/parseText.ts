@@ -1,8 +1,10 @@
 import {
   ADDITIVE_CONJUNCTIONS,
   ALTERNATIVE_CONJUNCTIONS,
+  DESCRIPTIVE_WORDS,
   LINKING_WORDS,
   MARKERS,
+  STAPLE_WORDS,
   type MarkerKind,
 } from "@data/safety/markers";
 
@@ -23,6 +25,8 @@ export type ParsedText = {
 };
 
 export const isLinkingWord = defineWordSet(LINKING_WORDS);
+export const isDescriptiveWord = defineWordSet(DESCRIPTIVE_WORDS);
+export const isStapleWord = defineWordSet(STAPLE_WORDS);
 export const isAlternativeConjunction = defineWordSet(ALTERNATIVE_CONJUNCTIONS);
 export const isConjunction = defineWordSet(`${ALTERNATIVE_CONJUNCTIONS}, ${ADDITIVE_CONJUNCTIONS}`);
 

@@ -1,19 +1,31 @@
+import { CLAIM_DENIALS } from "@data/safety/markers";
+
+import { memoize } from "./memoize";
 import {
   isAlternativeConjunction,
   isConjunction,
   isLinkingWord,
   isSentenceStart,
+  isStapleWord,
   type Marker,
   type ParsedText,
 } from "./parseText";
-import type { TokenRange } from "./PhraseIndex";
+import { PhraseIndex, type TokenRange } from "./PhraseIndex";
 import { isWord, type Token } from "./tokenize";
 
-export type Qualifier = "negated" | "flavour" | "imitation";
+/** `denied`: the text refuses to promise that the term is absent. */
+export type Qualifier = "negated" | "denied" | "flavour" | "imitation";
 
 /** Bounds the scope of a marker, which keeps the analysis linear. */
 const MAX_LIST_LENGTH = 20;
 const MAX_LINKING_WORDS = 3;
+const MAX_DENIAL_DISTANCE = 10;
+
+const getDenialIndex = memoize(() => {
+  const index = new PhraseIndex<true>();
+  index.addPhrases(CLAIM_DENIALS, true);
+  return index;
+});
 
 function findTermAfter({ tokens, termRanges }: ParsedText, start: number): TokenRange | undefined {
   for (let index = start; index <= start + MAX_LINKING_WORDS; index += 1) {
@@ -46,8 +58,19 @@ function findListAfter(
   return ranges;
 }
 
+/** Tells whether a recipe follows `start`, as in "Free from gluten, milk, sugar, salt". */
+function isFollowedByIngredients({ tokens }: ParsedText, start: number): boolean {
+  for (const token of tokens.slice(start, start + MAX_LIST_LENGTH)) {
+    if (token.kind === "." || token.kind === ":" || isConjunction(token)) return false;
+    if (token.kind === "%" || isStapleWord(token)) return true;
+  }
+  return false;
+}
+
 function findNegatedList(text: ParsedText, { start, end }: Marker): TokenRange[] {
-  if (!isSentenceStart(text.tokens, start)) return findListAfter(text, end, isConjunction);
+  if (!isSentenceStart(text.tokens, start) || isFollowedByIngredients(text, end)) {
+    return findListAfter(text, end, isConjunction);
+  }
   const listStart = text.tokens[end]?.kind === ":" ? end + 1 : end;
   return findListAfter(text, listStart, (token) => token?.kind === "," || isConjunction(token));
 }
@@ -62,17 +85,26 @@ function findNegatedBefore(text: ParsedText, { start, end }: Marker): (TokenRang
   return isClaim ? [last, previous] : [last];
 }
 
+/** A denial earlier in the same phrase reverses the negation that `marker` makes. */
+function getNegation({ tokens }: ParsedText, { start }: Marker): Qualifier {
+  const firstIndex = start - MAX_DENIAL_DISTANCE;
+  for (let index = start - 1; index >= firstIndex && isWord(tokens[index]); index -= 1) {
+    if (getDenialIndex().findMatchesAt(tokens, index).length > 0) return "denied";
+  }
+  return "negated";
+}
+
 function findScope(
   text: ParsedText,
   marker: Marker,
 ): [Qualifier, (TokenRange | undefined)[]] | null {
   switch (marker.value) {
     case "negationBefore":
-      return ["negated", findListAfter(text, marker.end, isAlternativeConjunction)];
+      return [getNegation(text, marker), findListAfter(text, marker.end, isAlternativeConjunction)];
     case "listNegation":
-      return ["negated", findNegatedList(text, marker)];
+      return [getNegation(text, marker), findNegatedList(text, marker)];
     case "negationAfter":
-      return ["negated", findNegatedBefore(text, marker)];
+      return [getNegation(text, marker), findNegatedBefore(text, marker)];
     case "flavourBefore":
       return ["flavour", [findTermAfter(text, marker.end)]];
     case "flavourAfter":

@@ -5,7 +5,7 @@ import {
 } from "@data/safety/commonWords";
 
 import { isCommonWord } from "./findTerms";
-import type { ParsedText } from "./parseText";
+import { isDescriptiveWord, type ParsedText } from "./parseText";
 import { isWord, type Token } from "./tokenize";
 import { isTraceClauseWord } from "./traceClauses";
 import { defineWordSet } from "./wordSet";
@@ -19,6 +19,8 @@ const OPENING_WORD_COUNT = 8;
 
 const isNeutralWord = defineWordSet(NEUTRAL_WORDS);
 const isNutritionWord = defineWordSet(NUTRITION_TABLE_WORDS);
+/** "Nutritional yeast" is an ingredient. */
+const isYeastWord = defineWordSet("yeast, levure, levadura");
 
 function isCountedWord(token: Token): boolean {
   const length = token.endOffset - token.startOffset;
@@ -53,7 +55,13 @@ function measureRecognizedShare({ tokens, terms, markers }: ParsedText): number 
 }
 
 function isNutritionTable({ tokens }: ParsedText): boolean {
-  return tokens.filter(isWord).slice(0, OPENING_WORD_COUNT).some(isNutritionWord);
+  const words = tokens.filter(isWord);
+  return words
+    .slice(0, OPENING_WORD_COUNT)
+    .some(
+      (word, index) =>
+        isNutritionWord(word) && !isYeastWord(words[index - 1]) && !isYeastWord(words[index + 1]),
+    );
 }
 
 /** "May contain nuts" or "Contains sulphites", with no other food named, lists no ingredients. */
@@ -71,8 +79,15 @@ export function isOtherContent(text: ParsedText): boolean {
   return isNutritionTable(text) || isAllergenStatement(text);
 }
 
+/** "Keep frozen" and "produit frais" have ingredient words, but name no food. */
+function hasFoodName({ tokens, termRanges }: ParsedText): boolean {
+  return tokens.some(
+    (token, index) => termRanges[index] || (isIngredientWord(token) && !isDescriptiveWord(token)),
+  );
+}
+
 /** Tells whether `text` is an ingredient list in a supported language. */
 export function isReadable(text: ParsedText, isDeclaredForeign = false): boolean {
   const minShare = isDeclaredForeign ? MIN_RECOGNIZED_SHARE_IF_FOREIGN : MIN_RECOGNIZED_SHARE;
-  return !isOtherContent(text) && measureRecognizedShare(text) >= minShare;
+  return !isOtherContent(text) && hasFoodName(text) && measureRecognizedShare(text) >= minShare;
 }

@@ -29,6 +29,21 @@ const PUNCTUATION_KINDS: Record<string, Punctuation> = {
   "}": ")",
 };
 
+/** A hyphen at the end of a printed line, or a soft hyphen. */
+const LINE_END_HYPHEN = /^(?:-\s+|\u00AD)$/;
+
+/** Lets the first part of "noi- settes" also match as the whole word. */
+function addUnhyphenatedForms(text: string, tokens: Token[]): void {
+  const words = tokens.filter(isWord);
+  words.forEach((word, index) => {
+    const nextWord = words[index + 1];
+    if (!nextWord || !LINE_END_HYPHEN.test(text.slice(word.endOffset, nextWord.startOffset)))
+      return;
+    word.forms.push(...listWordForms(`${word.forms[0]}${nextWord.forms[0]}`));
+    word.endOffset = nextWord.endOffset;
+  });
+}
+
 /** Splits `text` into words, numbers and punctuation. Any list separator has the kind ",". */
 export function tokenize(text: string): Token[] {
   // In a text with commas, a line break is where the pack's line ended, often inside a phrase.
@@ -47,6 +62,7 @@ export function tokenize(text: string): Token[] {
       tokens.push({ kind, forms: [kind], startOffset, endOffset });
     }
   }
+  addUnhyphenatedForms(text, tokens);
   return tokens;
 }
 

@@ -1,12 +1,17 @@
-import { STAPLE_WORDS, TRACE_CLAUSE_WORDS } from "@data/safety/markers";
+import { TRACE_CLAUSE_WORDS } from "@data/safety/markers";
 
 import { isCommonWord } from "./findTerms";
-import { isConjunction, isSentenceStart, type Marker, type ParsedText } from "./parseText";
+import {
+  isConjunction,
+  isSentenceStart,
+  isStapleWord,
+  type Marker,
+  type ParsedText,
+} from "./parseText";
 import type { Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
 
 export const isTraceClauseWord = defineWordSet(TRACE_CLAUSE_WORDS);
-const isStapleWord = defineWordSet(STAPLE_WORDS);
 
 /** Tells whether `token` belongs to an ingredient rather than to a list of allergens. */
 function isIngredientToken(token: Token, isInsideList: boolean): boolean {
