@@ -94,7 +94,7 @@ export const CLAIM_DENIALS: PhraseLists = {
 
 /** Words that describe a food without saying what it is made from: "organic flour", "farine T55". */
 export const DESCRIPTIVE_WORDS: PhraseLists = {
-  en: `bakers, boiled, brown, cake, calcium, carbonate, cooked, dried, dry, egg, fine, fresh, fried,
+  en: `bakers, boiled, brown, cake, calcium, carbonate, cooked, dried, dry, fine, fresh, fried,
     frozen, grain, ground, iron, niacin, pastry, precooked, refined, sliced, soft, stoneground,
     strong, thiamin, thiamine, toasted, tortilla, white, whole, wholegrain, wholemeal`,
   fr: `affiné, alaska, blanc, blanche, campagne, complet, complète, cuit, cuite, décortiqué,
