@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { TONES, type Tone } from "@constants/theme";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 import { Card } from "../layout/Card";
 import { Column, Row } from "../layout/Flex";
@@ -21,23 +22,26 @@ type NoticeProps = {
 export function Notice({ tone, icon, title, message, children, onPress }: NoticeProps) {
   const { foreground, background } = TONES[tone];
   const isSolid = tone === "dangerSolid" || tone === "primarySolid";
+  const isCompact = useIsCompactLayout();
+  const messageText = message ? (
+    <Text variant="secondary" color={isSolid ? foreground : "text"}>
+      {message}
+    </Text>
+  ) : null;
 
   return (
-    <Card background={background} gap="md" onPress={onPress}>
+    <Card background={background} gap={isCompact ? "sm" : "md"} onPress={onPress}>
       <Row gap="md">
         <Icon name={icon} size={26} color={foreground} />
         <Column isFlexible>
           <Text variant="bodyStrong" color={tone === "neutral" ? "text" : foreground}>
             {title}
           </Text>
-          {message ? (
-            <Text variant="secondary" color={isSolid ? foreground : "text"}>
-              {message}
-            </Text>
-          ) : null}
+          {isCompact ? null : messageText}
         </Column>
         {onPress ? <Icon name="chevron-right" color={foreground} /> : null}
       </Row>
+      {isCompact ? messageText : null}
       {children}
     </Card>
   );

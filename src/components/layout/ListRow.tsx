@@ -44,7 +44,7 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible gap="xxs">
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={isCompact ? 3 : 2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={isCompact ? 5 : 2}>
           {title}
         </Text>
         {subtitle ? (

@@ -13,11 +13,11 @@ export const ads: Translation<typeof source> = {
   general: "Non personnalisée",
   answers: {
     personalised: {
-      label: "Accepter la personnalisation",
+      label: "Accepter les publicités ciblées",
       description: "Les publicités peuvent être choisies pour vous.",
     },
     non_personalised: {
-      label: "Accepter sans personnalisation",
+      label: "Accepter les publicités générales",
       description: "Les mêmes publicités pour tous.",
     },
     refused: {
