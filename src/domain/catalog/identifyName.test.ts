@@ -80,6 +80,8 @@ describe("identifyName", () => {
     ["apple schnitz", "en"],
     ["lapin à la dijonnaise", "fr"],
     ["harina de maíz", "es"],
+    ["salchichas vegetales", "es"],
+    ["salchichas vegetales", "es"],
   ])("gives no food to %s rather than a wrong one", (name, language) => {
     expect(identifyName(name, language).foodId).toBeNull();
   });
@@ -105,6 +107,14 @@ describe("identifyName", () => {
       category: "frozen",
       location: "freezer",
     });
+  });
+
+  it.each<Case>([
+    ["oven-ready chicken", "en", "fridge"],
+    ["thé noir glacé", "fr", "pantry"],
+    ["cerveza helada", "es", "pantry"],
+  ])("does not read %s as frozen", (name, language, location) => {
+    expect(identifyName(name, language).location).toBe(location);
   });
 
   it("reads the feminine of a French adjective", () => {

@@ -177,7 +177,7 @@ export const CANNED_FOODS = {
     ...GROCERY,
     en: "Soya cream, oat cream",
     fr: "Crème de soja, soja cuisine",
-    es: "Nata vegetal, crema de soja",
+    es: "Nata vegetal, crema de soja, nata de soja, nata de avena",
     tags: "plant-based-creams-for-cooking",
     days: [240, 4, null],
     illustration: "glass-of-milk",

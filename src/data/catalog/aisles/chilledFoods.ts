@@ -37,7 +37,7 @@ export const CHILLED_FOODS = {
     ...CHILLED_GROCERY,
     en: "Veggie burgers, bean burgers",
     fr: "Galettes végétales, steaks végétaux, steaks de soja",
-    es: "Hamburguesas vegetales",
+    es: "Hamburguesas vegetales, hamburguesas veganas",
     tags: "vegetarian-patties",
     days: [7, 2, 120],
     illustration: "hamburger",

@@ -149,7 +149,7 @@ export const GARDEN_VEGETABLES = {
     ...CHILLED_PRODUCE,
     en: "Mushrooms, button mushrooms, chestnut mushrooms, portobello",
     fr: "Champignons, champignons de Paris",
-    es: "Champiñones, hongos",
+    es: "Champiñones, hongos, champis",
     tags: "mushrooms champignon-mushrooms",
     days: [4, 2, 240],
     illustration: "mushroom",

@@ -100,7 +100,7 @@ export const SOFT_DRINKS = {
   iced_tea: {
     ...DRINKS,
     en: "Iced tea, ice tea",
-    fr: "Thé glacé, ice tea",
+    fr: "Thé glacé, ice tea, thé noir glacé, thé vert glacé",
     es: "Té helado, té frío",
     tags: "iced-teas",
     days: [180, 3, null],

@@ -27,6 +27,7 @@ export const DAIRY_WORDS: AisleWordList[] = [
       tronchón, bífidus, Tulipán, crema pastelera, crema chantilly, crema ácida, crema batida,
       media crema, tetilla, mahón, roncal, zamorano, arzúa, torta del Casar, majorero, valdeón,
       provolone, cotija, quesillo, asadero, jocoque, cuajo, petit suisse, danone, danonino,
-      actimel, activia, claras, yemas, postre lácteo, tocino de cielo, mousse, suero, manteca`,
+      actimel, activia, claras, yemas, postre lácteo, tocino de cielo, mousse, suero, manteca,
+      quesos vegetales, yogures vegetales`,
   },
 ];

@@ -3,10 +3,11 @@ import type { WordList } from "./wordList";
 
 /** The "flavoured" form has no words: it follows from a second food in the name. */
 export const FORM_WORDS: Record<Exclude<FoodForm, "flavoured">, WordList> = {
+  // "Glacé" and "helada" also mean iced or glazed, so frozen desserts are listed by name.
   frozen: {
-    en: `frozen, deep-frozen, oven-ready`,
-    fr: `surgelé, congelé, glacé`,
-    es: `congelado, congelada, ultracongelado, ultracongelada, helada`,
+    en: `frozen, deep-frozen`,
+    fr: `surgelé, congelé`,
+    es: `congelado, congelada, ultracongelado, ultracongelada`,
   },
   canned: {
     en: `canned, tinned, tin, can, jar, jarred, in oil, in olive oil, in sunflower oil, in brine,
@@ -15,8 +16,9 @@ export const FORM_WORDS: Record<Exclude<FoodForm, "flavoured">, WordList> = {
     fr: `conserve, boîte, bocal, appertisé, à l’huile, à l’huile d’olive, au naturel, au sirop,
       au vinaigre, en saumure, confit, confite, cristallisé, UHT, longue conservation, stérilisé`,
     es: `conserva, lata, bote, tarro, frasco, enlatado, enlatada, en aceite, en aceite de oliva,
-      en aceite de girasol, al natural, en almíbar, en su jugo, escabeche, en vinagre, en salmuera,
-      en su tinta, encurtido, triturado, confitado, confitada, escarchada, UHT, brik`,
+      en aceite de girasol, al natural, en almíbar, en su jugo, escabeche, en vinagre,
+      en salmuera, en su tinta, encurtido, triturado, confitado, confitada, escarchada, UHT, brik,
+      brick`,
   },
   dried: {
     en: `dried, dry, dehydrated, freeze-dried, sun-dried, powder, powdered, ground, granules,
