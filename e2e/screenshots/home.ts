@@ -1,3 +1,4 @@
+import { SAMPLE_BARCODES } from "../../dev/providers/sampleProducts";
 import type { Scenarios } from "../harness/Scenario";
 
 export const scenarios: Scenarios = {
@@ -28,6 +29,16 @@ export const scenarios: Scenarios = {
       .getByRole("button", { name: app.t("home.conflicts.title", { count: 5 }).slice(2) })
       .click();
     await capture("list");
+  },
+
+  async "unidentified items"(app) {
+    await app.setDevSettings({ isOffline: true });
+    await app.navigate("Scanner");
+    await app.page.getByRole("radio", { name: app.t("scanner.modes.put_away") }).click();
+    await app.scanBarcode(SAMPLE_BARCODES.eggs);
+    await app.page.getByRole("button", { name: app.t("scanner.batch.addAll") }).click();
+    await app.waitForIdle();
+    await app.openTab("Home");
   },
 
   async "nothing to use soon"(app) {

@@ -65,6 +65,12 @@ describe("Home", () => {
     expect(app.getRouteName()).toBe("OverdueReview");
   });
 
+  it("does not call an unidentified item in date", async () => {
+    await renderHome([{ barcode: BREAD.barcode, name: BREAD.barcode }], { isOnline: false });
+
+    expect(await screen.findByRole("heading", { name: "1 to check" })).toBeOnTheScreen();
+  });
+
   it("leads to an item that was scanned offline and has no name or date", async () => {
     const { barcode } = BREAD;
     const { user } = await renderHome([{ barcode, name: barcode, location: "pantry" }], {

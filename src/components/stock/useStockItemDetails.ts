@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { getDueDate } from "@domain/expiry/expiryState";
 import type { StockItem } from "@domain/stock/stockItem";
+import { getAddedDate } from "@domain/stock/suggestion";
 import { useFormatters } from "@hooks/useFormatters";
 import { useToday } from "@hooks/useToday";
 
@@ -13,11 +14,11 @@ export function useStockItemDetails(item: StockItem, showsLocation: boolean): st
   const { formatDate, formatQuantity, formatRelativeDay } = useFormatters();
   const today = useToday();
 
-  function describeDueDate(): string | null {
+  function describeDate(): string | null {
     const dueDate = getDueDate(item);
-    if (dueDate === null) return null;
-    const shortDate = formatDate(dueDate, today);
+    const shortDate = formatDate(dueDate ?? getAddedDate(item), today);
     const date = shortDate.replaceAll(" ", NO_BREAK_SPACE);
+    if (dueDate === null) return t("stock.row.added", { date });
     if (dueDate === item.useWithinDate) return t("stock.row.useWithin", { date });
     if (item.isDateEstimated) return t("stock.row.estimated", { date });
     const isDateInBadge = formatRelativeDay(dueDate, today) === shortDate;
@@ -29,7 +30,7 @@ export function useStockItemDetails(item: StockItem, showsLocation: boolean): st
     formatQuantity(item.quantity, item.unit),
     item.thawedDate !== null && t("stock.row.thawed"),
     item.thawedDate === null && item.openedDate !== null && t("stock.row.opened"),
-    !showsLocation && describeDueDate(),
+    !showsLocation && describeDate(),
   ];
   return parts.filter(Boolean).join(" · ");
 }

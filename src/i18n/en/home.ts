@@ -3,7 +3,7 @@ export const home = {
   headline: {
     welcome: "Welcome",
     soon: "{{count}} to use soon",
-    expired: "{{count}} to check",
+    toCheck: "{{count}} to check",
     inDate: "All in date",
     empty: "Nothing in stock",
   },

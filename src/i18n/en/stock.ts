@@ -38,6 +38,7 @@ export const stock = {
     best_before: "best before {{date}}",
     estimated: "around {{date}}",
     useWithin: "until {{date}}",
+    added: "added {{date}}",
     opened: "opened",
     thawed: "thawed",
   },

@@ -6,7 +6,7 @@ export const home: Translation<typeof source> = {
   headline: {
     welcome: "Hola",
     soon: "{{count}} para usar pronto",
-    expired: "{{count}} por revisar",
+    toCheck: "{{count}} por revisar",
     inDate: "Todo en fecha",
     empty: "Inventario vacío",
   },

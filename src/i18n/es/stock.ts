@@ -41,6 +41,7 @@ export const stock: Translation<typeof source> = {
     best_before: "cons. pref. {{date}}",
     estimated: "hacia el {{date}}",
     useWithin: "hasta el {{date}}",
+    added: "añadido el {{date}}",
     opened: "abierto",
     thawed: "descongelado",
   },

@@ -6,7 +6,7 @@ export const home: Translation<typeof source> = {
   headline: {
     welcome: "Bienvenue",
     soon: "{{count}} à consommer",
-    expired: "{{count}} à vérifier",
+    toCheck: "{{count}} à vérifier",
     inDate: "Tout est frais",
     empty: "Stock vide",
   },

@@ -41,6 +41,7 @@ export const stock: Translation<typeof source> = {
     best_before: "DDM {{date}}",
     estimated: "vers le {{date}}",
     useWithin: "jusqu’au {{date}}",
+    added: "ajouté le {{date}}",
     opened: "entamé",
     thawed: "décongelé",
   },

@@ -24,7 +24,8 @@ function getHeadline(summary: HomeSummary | undefined, t: TFunction): string {
   if (!summary) return t("common.tabs.Home");
   if (!summary.hasHistory) return t("home.headline.welcome");
   if (summary.soonCount > 0) return t("home.headline.soon", { count: summary.soonCount });
-  if (summary.expiredCount > 0) return t("home.headline.expired", { count: summary.expiredCount });
+  const uncheckedCount = summary.expiredCount + summary.unidentifiedItems.length;
+  if (uncheckedCount > 0) return t("home.headline.toCheck", { count: uncheckedCount });
   return t(summary.activeCount > 0 ? "home.headline.inDate" : "home.headline.empty");
 }
 
