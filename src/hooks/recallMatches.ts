@@ -25,7 +25,7 @@ export function useStockCheckQuery() {
   const today = useToday();
   return useDatabaseQuery({
     queryKey: ["recallMatches", "stockCheck", today],
-    tables: [...STOCK_MATCH_TABLES, "recall_sync_state"],
+    tables: STOCK_MATCH_TABLES,
     read: (session) => readStockCheck(session, today),
   });
 }

@@ -1,12 +1,12 @@
-import { findProductRecalls, RECALL_LOOKUP_TABLES } from "@db/repositories/recallLookupRepository";
 import {
-  findRecall,
   getRecallFeedPage,
   hasUnseenRecalls,
   markAllRecallsSeen,
   markRecallSeen,
   type RecallFeedFilter,
-} from "@db/repositories/recallRepository";
+} from "@db/repositories/recallFeedRepository";
+import { findProductRecalls, RECALL_LOOKUP_TABLES } from "@db/repositories/recallLookupRepository";
+import { findRecall } from "@db/repositories/recallRepository";
 import type { FeedRecall } from "@domain/recalls/recall";
 import type { RecallSubject } from "@domain/recalls/recallMatch";
 

@@ -1,5 +1,5 @@
 import { recallRecordSchema } from "@api/validators/recallRecord";
-import { getRecallFeedPage } from "@db/repositories/recallRepository";
+import { getRecallFeedPage } from "@db/repositories/recallFeedRepository";
 import { toCalendarDate } from "@domain/date/calendarDate";
 import type { Recall } from "@domain/recalls/recall";
 import { getMatchSection } from "@domain/recalls/recallMatch";

@@ -6,7 +6,7 @@ import {
   findBarcodesInText,
   findExactBarcode,
 } from "@domain/recalls/recallBarcodes";
-import { isPlaceholderBrand } from "@domain/recalls/recallTerms";
+import { isPlaceholderBrand } from "@domain/recalls/recallBrands";
 import {
   findRecallCategory,
   findRecallInstruction,

@@ -90,9 +90,15 @@ export function markMatchesNotified(
   return insertRows(executor, "recall_notifications", rows, MATCH_KEY_COLUMNS);
 }
 
-/** Deletes the answers and notification records of items that were deleted. */
+/**
+ * Deletes the answers and notification records whose item and recall are both gone. Either can come
+ * back alone: the item by Undo, and the recall by the backfill that follows a restore.
+ */
 export async function deleteOrphanedAnswers(executor: Executor): Promise<void> {
   for (const table of ["recall_answers", "recall_notifications"]) {
-    await executor.run(`DELETE FROM ${table} WHERE item_id NOT IN (SELECT id FROM stock_items)`);
+    await executor.run(
+      `DELETE FROM ${table}
+       WHERE item_id NOT IN (SELECT id FROM stock_items) AND recall_id NOT IN (SELECT id FROM recalls)`,
+    );
   }
 }

@@ -1,33 +1,39 @@
 import { z } from "zod";
 
 import type { CalendarDate } from "@domain/date/calendarDate";
-import { canCheckSubject } from "@domain/recalls/recallCriteria";
+import { BARCODE_KEY_PREFIX, canCheckSubject } from "@domain/recalls/recallCriteria";
 import { getRecentConsumptionStart, type StockCoverage } from "@domain/recalls/recallMatch";
 
 import type { Executor } from "../Database";
+import { createJsonColumnSchema } from "../schemas/columns";
 import { checkedItemRowSchema, type CheckedItem } from "../schemas/recallMatchRows";
 import { JSON_LIST, selectRows } from "../statements";
 
-/** Queues every active item and every barcode consumed recently. */
+/** Queues every item that has a match, every active item, and the recently consumed ones listed. */
 export async function queueWholeStock(executor: Executor, today: CalendarDate): Promise<void> {
   await executor.run(
     `INSERT OR IGNORE INTO recall_check_queue
+     SELECT item_id FROM recall_matches
+     UNION ALL
      SELECT id FROM stock_items WHERE status = 'active'
      UNION ALL
-     SELECT id FROM stock_items WHERE ended_at >= ? AND status = 'consumed' AND +barcode NOT NULL`,
-    [getRecentConsumptionStart(today).toISOString()],
+     SELECT id FROM stock_items WHERE ended_at >= ? AND status = 'consumed'
+       AND EXISTS (SELECT 1 FROM recall_keys WHERE lookup_key = ? || barcode)`,
+    [getRecentConsumptionStart(today).toISOString(), BARCODE_KEY_PREFIX],
   );
 }
 
-export function listQueuedItemIds(executor: Executor, limit: number): Promise<string[]> {
-  const rowSchema = z.object({ item_id: z.string() }).transform((row) => row.item_id);
-  return selectRows(executor, rowSchema, "SELECT item_id FROM recall_check_queue LIMIT ?", [limit]);
-}
-
-export async function dequeueItems(executor: Executor, itemIds: readonly string[]): Promise<void> {
-  await executor.run(`DELETE FROM recall_check_queue WHERE item_id IN ${JSON_LIST}`, [
-    JSON.stringify(itemIds),
-  ]);
+/** Removes up to `limit` items from the queue, and returns their ids. */
+export async function dequeueItemIds(transaction: Executor, limit: number): Promise<string[]> {
+  const queuedIds = "SELECT item_id FROM recall_check_queue ORDER BY item_id LIMIT ?";
+  const [row] = await selectRows(
+    transaction,
+    z.object({ item_ids: createJsonColumnSchema(z.array(z.string())) }),
+    `SELECT json_group_array(item_id) AS item_ids FROM (${queuedIds})`,
+    [limit],
+  );
+  await transaction.run(`DELETE FROM recall_check_queue WHERE item_id IN (${queuedIds})`, [limit]);
+  return row?.item_ids ?? [];
 }
 
 /** Reads those of `itemIds` that can match: active items and barcodes consumed recently. */
@@ -39,7 +45,8 @@ export function listItemsToCheck(
   return selectRows(
     executor,
     checkedItemRowSchema,
-    `SELECT id, barcode, name, brand, food_id, location, expiry_date, added_at, status
+    `SELECT id, barcode, name, brand, food_id AS foodId, location, expiry_date AS expiryDate,
+       added_at AS addedAt, status
      FROM stock_items WHERE id IN ${JSON_LIST} AND (
        +status = 'active' OR (status = 'consumed' AND +ended_at >= ? AND +barcode NOT NULL)
      )`,

@@ -94,6 +94,7 @@ export async function findSubjectRecalls<Subject extends RecallSubject>(
   executor: Executor,
   subjects: readonly Subject[],
 ): Promise<SubjectRecall<Subject>[]> {
+  if (subjects.length === 0) return [];
   const aliases = await getProductAliases(executor, subjects);
   return lookUpSubjects(
     executor,

@@ -13,16 +13,20 @@ import {
 import type { Executor } from "../Database";
 import { stockMatchRowSchema } from "../schemas/recallMatchRows";
 import { FEED_RECALL_COLUMNS } from "../schemas/recallRows";
-import { insertRows, JSON_LIST, selectRows } from "../statements";
+import { JSON_LIST, selectRows } from "../statements";
 
 /** The tables that `getOpenMatchKinds` and `getRecalledItemIds` read. */
 export const OPEN_MATCH_TABLES = ["recall_matches", "recall_answers"] as const;
 
 /**
- * The tables that `getStockMatches` depends on. A change to a matched recall is always followed by
- * a check that rewrites its matches, so `recalls` is left out.
+ * The tables that `getStockMatches` depends on. `recalls` changes with every batch of a download,
+ * so `recall_sync_state`, which is written after each download, replaces it.
  */
-export const STOCK_MATCH_TABLES = [...OPEN_MATCH_TABLES, "stock_items"] as const;
+export const STOCK_MATCH_TABLES = [
+  ...OPEN_MATCH_TABLES,
+  "stock_items",
+  "recall_sync_state",
+] as const;
 
 export type MatchRecord = {
   itemId: string;
@@ -97,21 +101,27 @@ export async function getStockMatches(
   return sortStockMatches(matches);
 }
 
-/** Makes `matches` the only matches of `itemIds`. It writes nothing if there are none either way. */
+const MATCH_RECORD_ROWS = `SELECT value ->> 'itemId', value ->> 'recallId', value ->> 'kind',
+  value ->> 'isEarlier', value ->> 'lots' FROM json_each(?)`;
+
+/**
+ * Makes `matches` the only matches of `itemIds`. An unchanged match is not written, so that a check
+ * that finds nothing new refetches no query.
+ */
 export async function replaceMatches(
   transaction: Executor,
   itemIds: readonly string[],
   matches: readonly MatchRecord[],
 ): Promise<void> {
-  await transaction.run(`DELETE FROM recall_matches WHERE item_id IN ${JSON_LIST}`, [
-    JSON.stringify(itemIds),
+  const columns = "(item_id, recall_id, kind, is_earlier, lots)";
+  const matchesJson = JSON.stringify(matches);
+  await transaction.run(
+    `DELETE FROM recall_matches
+     WHERE item_id IN ${JSON_LIST} AND ${columns} NOT IN (${MATCH_RECORD_ROWS})`,
+    [JSON.stringify(itemIds), matchesJson],
+  );
+  if (matches.length === 0) return;
+  await transaction.run(`INSERT OR IGNORE INTO recall_matches ${columns} ${MATCH_RECORD_ROWS}`, [
+    matchesJson,
   ]);
-  const rows = matches.map((match) => ({
-    item_id: match.itemId,
-    recall_id: match.recallId,
-    kind: match.kind,
-    is_earlier: Number(match.isEarlier),
-    lots: JSON.stringify(match.lots),
-  }));
-  await insertRows(transaction, "recall_matches", rows);
 }

@@ -1,58 +1,21 @@
 import { z } from "zod";
 
 import type { CalendarDate } from "@domain/date/calendarDate";
-import type { FeedRecall, Recall, StoredRecall } from "@domain/recalls/recall";
+import type { Recall, StoredRecall } from "@domain/recalls/recall";
 import { buildKeyedRecall } from "@domain/recalls/recallCriteria";
+import { buildWordKey, listRecallWords } from "@domain/recalls/recallSearch";
 import type { SyncWindow } from "@domain/recalls/recallSync";
-import type { RecallCategory } from "@domain/recalls/recallVocabulary";
-import { normalizeText } from "@domain/text/normalize";
 
 import type { Executor } from "../Database";
 import { booleanColumnSchema } from "../schemas/columns";
-import {
-  FEED_RECALL_COLUMNS,
-  feedRecallRowSchema,
-  storedRecallRowSchema,
-} from "../schemas/recallRows";
-import { buildSearchCondition, insertRows, JSON_LIST, selectRow, selectRows } from "../statements";
-
-export type RecallFeedFilter = { category: RecallCategory | null; searchText: string };
-
-/** Sorts after every `published_at`. */
-const END_OF_TIME = "9999";
+import { END_OF_TIME, FEED_RECALL_COLUMNS, storedRecallRowSchema } from "../schemas/recallRows";
+import { insertRows, JSON_LIST, selectRow, selectRows } from "../statements";
 
 const versionRowSchema = z.object({
   id: z.string(),
   version: z.int(),
   is_seen: booleanColumnSchema,
 });
-
-/** Reads up to `limit` recalls that follow `lastRecall`, newest first. */
-export function getRecallFeedPage(
-  executor: Executor,
-  { category, searchText }: RecallFeedFilter,
-  lastRecall: Pick<FeedRecall, "id" | "publishedAt"> | null,
-  limit: number,
-): Promise<FeedRecall[]> {
-  const search = buildSearchCondition("search_text", searchText);
-  // A search scans `recalls_by_date`, which covers both filters; the "+" excludes the other index.
-  const categoryColumn = search.parameters.length > 0 ? "+category" : "category";
-  return selectRows(
-    executor,
-    feedRecallRowSchema,
-    `SELECT ${FEED_RECALL_COLUMNS} FROM recalls
-     WHERE (published_at, id) < (?, ?) AND ${search.sql}
-       ${category ? `AND ${categoryColumn} = ?` : ""}
-     ORDER BY published_at DESC, id DESC LIMIT ?`,
-    [
-      lastRecall?.publishedAt ?? END_OF_TIME,
-      lastRecall?.id ?? "",
-      ...search.parameters,
-      ...(category ? [category] : []),
-      limit,
-    ],
-  );
-}
 
 export function findRecall(executor: Executor, recallId: string): Promise<StoredRecall | null> {
   return selectRow(
@@ -64,16 +27,19 @@ export function findRecall(executor: Executor, recallId: string): Promise<Stored
   );
 }
 
-export async function hasUnseenRecalls(executor: Executor): Promise<boolean> {
-  return (await executor.getAll("SELECT 1 FROM recalls WHERE is_seen = 0 LIMIT 1")).length > 0;
-}
-
-export async function markRecallSeen(executor: Executor, recallId: string): Promise<void> {
-  await executor.run("UPDATE recalls SET is_seen = 1 WHERE id = ? AND is_seen = 0", [recallId]);
-}
-
-export async function markAllRecallsSeen(executor: Executor): Promise<void> {
-  await executor.run("UPDATE recalls SET is_seen = 1 WHERE is_seen = 0");
+async function replaceKeys(
+  transaction: Executor,
+  keysByRecallId: Record<string, string[]>,
+): Promise<void> {
+  await transaction.run(`DELETE FROM recall_keys WHERE recall_id IN ${JSON_LIST}`, [
+    JSON.stringify(Object.keys(keysByRecallId)),
+  ]);
+  await transaction.run(
+    `INSERT OR IGNORE INTO recall_keys (lookup_key, recall_id)
+     SELECT lookup_keys.value, entries.key
+     FROM json_each(?) AS entries, json_each(entries.value) AS lookup_keys`,
+    [JSON.stringify(keysByRecallId)],
+  );
 }
 
 /**
@@ -94,9 +60,9 @@ export async function saveRecalls(
   const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
   const entries = recalls
     .filter((recall) => recall.version >= (storedRowsById.get(recall.id)?.version ?? 0))
-    .map((recall) => ({ recall, ...buildKeyedRecall(recall) }));
+    .map((recall) => ({ recall, words: listRecallWords(recall), ...buildKeyedRecall(recall) }));
 
-  const recallRows = entries.map(({ recall }) => {
+  const recallRows = entries.map(({ recall, words }) => {
     const storedRow = storedRowsById.get(recall.id);
     const isSeen =
       storedRow?.version === recall.version
@@ -112,7 +78,7 @@ export async function saveRecalls(
       risks: JSON.stringify(recall.risks),
       reason: recall.reason,
       image_url: recall.imageUrl,
-      search_text: normalizeText([recall.title, recall.brand, ...recall.barcodes].join(" ")),
+      search_text: ` ${words.join(" ")}`,
       is_seen: Number(isSeen),
       missing_sync_count: 0,
     };
@@ -123,16 +89,13 @@ export async function saveRecalls(
     lots: JSON.stringify(recall.lots),
     notice: JSON.stringify(recall.notice),
   }));
-  const keyRows = entries.flatMap(({ recall, keys }) =>
-    keys.map((key) => ({ lookup_key: key, recall_id: recall.id })),
+  const keysByRecallId = Object.fromEntries(
+    entries.map(({ recall, keys, words }) => [recall.id, [...keys, ...words.map(buildWordKey)]]),
   );
 
   await insertRows(transaction, "recalls", recallRows, ["id"]);
   await insertRows(transaction, "recall_details", detailRows, ["recall_id"]);
-  await transaction.run(`DELETE FROM recall_keys WHERE recall_id IN ${JSON_LIST}`, [
-    JSON.stringify(entries.map(({ recall }) => recall.id)),
-  ]);
-  await insertRows(transaction, "recall_keys", keyRows, ["lookup_key", "recall_id"]);
+  await replaceKeys(transaction, keysByRecallId);
 }
 
 /** Counts one more missed sync for the recalls of `window` that are not in `receivedIds`. */

@@ -11,29 +11,17 @@ import { feedColumnsSchema, lotsColumnSchema, toFeedRecall } from "./recallRows"
 const nullableTextSchema = z.string().nullable();
 
 /** The columns of `stock_items` that the matcher reads. */
-export const checkedItemRowSchema = z
-  .object({
-    id: z.string(),
-    barcode: nullableTextSchema,
-    name: z.string(),
-    brand: nullableTextSchema,
-    food_id: nullableTextSchema,
-    location: z.enum(STORAGE_LOCATIONS),
-    expiry_date: nullableTextSchema,
-    added_at: z.string(),
-    status: z.enum(STOCK_STATUSES),
-  })
-  .transform((row) => ({
-    id: row.id,
-    barcode: row.barcode,
-    name: row.name,
-    brand: row.brand,
-    foodId: row.food_id,
-    location: row.location,
-    expiryDate: row.expiry_date,
-    addedAt: row.added_at,
-    status: row.status,
-  }));
+export const checkedItemRowSchema = z.object({
+  id: z.string(),
+  barcode: nullableTextSchema,
+  name: z.string(),
+  brand: nullableTextSchema,
+  foodId: nullableTextSchema,
+  location: z.enum(STORAGE_LOCATIONS),
+  expiryDate: nullableTextSchema,
+  addedAt: z.string(),
+  status: z.enum(STOCK_STATUSES),
+});
 export type CheckedItem = z.infer<typeof checkedItemRowSchema>;
 
 export const stockMatchRowSchema = feedColumnsSchema

@@ -15,6 +15,9 @@ import { booleanColumnSchema, createJsonColumnSchema } from "./columns";
 /** A record that this many complete syncs did not return is withdrawn. */
 const WITHDRAWN_MISSING_SYNC_COUNT = 2;
 
+/** Sorts after every `published_at`. */
+export const END_OF_TIME = "9999";
+
 const nullableTextSchema = z.string().nullable();
 const textListSchema = z.array(z.string());
 

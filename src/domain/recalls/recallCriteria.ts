@@ -1,7 +1,8 @@
 import type { Recall } from "./recall";
 import { findExactBarcode, getBarcodePrefix, listBarcodePrefixes } from "./recallBarcodes";
+import { listBrandKeyTerms, listBrands, listRetailerBrands, type Brand } from "./recallBrands";
 import type { RecallSubject } from "./recallMatch";
-import { findRetailer, isProductTerm, listBrands, listTerms } from "./recallTerms";
+import { isProductTerm, listNameTerms, MIN_PREFIX_LENGTH } from "./recallTerms";
 import { isInStoreBarcode } from "../barcode/barcode";
 
 /**
@@ -15,7 +16,7 @@ export type RecallCriteria = {
   barcodePrefixes: string[];
   /** `false` when the identification cells list a barcode that a scan can equal. */
   lacksBarcode: boolean;
-  brands: string[][];
+  brands: Brand[];
   titleTerms: string[];
   /** The product terms that only the description adds. */
   descriptionTerms: string[];
@@ -24,7 +25,7 @@ export type RecallCriteria = {
 export type SubjectCriteria = {
   barcode: string | null;
   lacksBarcode: boolean;
-  brands: string[][];
+  brands: Brand[];
   /** Every term of each name, since the brand may be among them. */
   names: string[][];
 };
@@ -35,8 +36,10 @@ export type ProductAliases = { names: (string | null)[]; brands: (string | null)
 export type KeyedRecall = { recallId: string; criteria: RecallCriteria; keys: string[] };
 export type KeyedSubject<Subject> = { subject: Subject; criteria: SubjectCriteria; keys: string[] };
 
+export const BARCODE_KEY_PREFIX = "code:";
+
 /** These bound the number of lookup keys. */
-const MAX_TERM_COUNT = 20;
+const MAX_TERM_COUNT = 40;
 const MAX_BRAND_KEY_COUNT = 4;
 
 function removeDuplicates(values: readonly (string | null | undefined)[]): string[] {
@@ -48,20 +51,19 @@ function isGlobalBarcode(barcode: string | null): boolean {
 }
 
 function listProductTerms(text: string): string[] {
-  return removeDuplicates(listTerms(text).filter(isProductTerm)).slice(0, MAX_TERM_COUNT);
+  return removeDuplicates(listNameTerms(text).filter(isProductTerm)).slice(0, MAX_TERM_COUNT);
 }
 
 function buildRecallCriteria(recall: Recall): RecallCriteria {
   const codes = removeDuplicates(recall.lots.map((lot) => lot.code));
   const brands = listBrands(recall.brand ?? "");
-  const retailers = removeDuplicates(brands.map(findRetailer));
   const titleTerms = listProductTerms(recall.title);
   const descriptionTerms = listProductTerms(recall.notice.description ?? "");
   return {
     barcodes: recall.barcodes,
     barcodePrefixes: removeDuplicates(codes.flatMap(listBarcodePrefixes)),
     lacksBarcode: !codes.some(findExactBarcode),
-    brands: [...brands, ...retailers.map((retailer) => [retailer])],
+    brands: [...brands, ...brands.flatMap(listRetailerBrands)],
     titleTerms,
     descriptionTerms: descriptionTerms.filter((term) => !titleTerms.includes(term)),
   };
@@ -76,13 +78,13 @@ function buildSubjectCriteria(
     lacksBarcode: !isGlobalBarcode(barcode),
     brands: removeDuplicates([brand, ...aliases.brands]).flatMap(listBrands),
     names: removeDuplicates([name, frenchName, ...aliases.names]).map((text) =>
-      listTerms(text).slice(0, MAX_TERM_COUNT),
+      listNameTerms(text).slice(0, MAX_TERM_COUNT),
     ),
   };
 }
 
 function buildBarcodeKey(barcode: string): string {
-  return `code:${barcode}`;
+  return BARCODE_KEY_PREFIX + barcode;
 }
 
 function buildPrefixKey(barcodePrefix: string): string {
@@ -90,38 +92,35 @@ function buildPrefixKey(barcodePrefix: string): string {
 }
 
 /** The two namespaces keep a scanned product from reading the recalls that list other barcodes. */
-function buildTextKey(recallLacksBarcode: boolean, brandTerm: string, productTerm: string): string {
-  return `${recallLacksBarcode ? "text" : "both"}:${brandTerm} ${productTerm}`;
+function listTextKeys(
+  recallLacksBarcode: boolean,
+  brandKeyTerms: string[],
+  productTerms: string[],
+): string[] {
+  const namespace = recallLacksBarcode ? "text" : "both";
+  const prefixes = productTerms.map((term) => term.slice(0, MIN_PREFIX_LENGTH));
+  return brandKeyTerms.flatMap((brand) => prefixes.map((term) => `${namespace}:${brand} ${term}`));
 }
 
 function listRecallKeys(recall: RecallCriteria): string[] {
-  const leadingBrandTerms = recall.brands.map(([term]) => term);
-  const brandTerms = removeDuplicates([...leadingBrandTerms, ...recall.brands.flat()]);
+  const brandKeyTerms = listBrandKeyTerms(recall.brands).slice(0, MAX_BRAND_KEY_COUNT);
   const productTerms = [...recall.titleTerms, ...recall.descriptionTerms];
-  const textKeys = brandTerms
-    .slice(0, MAX_BRAND_KEY_COUNT)
-    .flatMap((brandTerm) =>
-      productTerms.map((term) => buildTextKey(recall.lacksBarcode, brandTerm, term)),
-    );
   return [
     ...recall.barcodes.map(buildBarcodeKey),
     ...recall.barcodePrefixes.map(buildPrefixKey),
-    ...textKeys,
+    ...listTextKeys(recall.lacksBarcode, brandKeyTerms, productTerms),
   ];
 }
 
 function listSubjectKeys({ barcode, lacksBarcode, brands, names }: SubjectCriteria): string[] {
-  const keys =
-    barcode === null ? [] : [buildBarcodeKey(barcode), buildPrefixKey(getBarcodePrefix(barcode))];
-  const nameTerms = removeDuplicates(names.flat());
+  const nameTerms = [...new Set(names.flat())];
   const productTerms = nameTerms.filter(isProductTerm);
-  for (const brandTerm of brands.length > 0 ? removeDuplicates(brands.flat()) : nameTerms) {
-    for (const term of productTerms) {
-      keys.push(buildTextKey(true, brandTerm, term));
-      if (lacksBarcode) keys.push(buildTextKey(false, brandTerm, term));
-    }
-  }
-  return keys;
+  const brandKeyTerms = listBrandKeyTerms(brands.length > 0 ? brands : [nameTerms]);
+  return [
+    ...(barcode ? [buildBarcodeKey(barcode), buildPrefixKey(getBarcodePrefix(barcode))] : []),
+    ...listTextKeys(true, brandKeyTerms, productTerms),
+    ...(lacksBarcode ? listTextKeys(false, brandKeyTerms, productTerms) : []),
+  ];
 }
 
 /** `false` when "no match" would mean nothing, for lack of a global barcode and a real brand. */

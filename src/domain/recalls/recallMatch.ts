@@ -66,9 +66,8 @@ export function needsAnswer(match: StockMatch): boolean {
 }
 
 export function sortStockMatches(matches: readonly StockMatch[]): StockMatch[] {
-  const getRank = (match: StockMatch) => MATCH_SECTIONS.indexOf(getMatchSection(match));
-  return [...matches].sort(
-    (first, second) => getRank(first) - getRank(second) || compareByUrgency(first, second),
+  return MATCH_SECTIONS.flatMap((section) =>
+    matches.filter((match) => getMatchSection(match) === section).sort(compareByUrgency),
   );
 }
 

@@ -101,6 +101,44 @@ describe("by brand and name", () => {
     expect(findMatchKind(subject, recall)).toBe("possible");
   });
 
+  it.each([
+    ["spacing", "Belle Rive", "bellerive"],
+    ["an apostrophe", "Le P’tit Aubrin", "le ptit aubrin"],
+    ["an abbreviation", "St Aubrin", "saint-aubrin"],
+    ["a double letter", "Valfleuri", "valfleurri"],
+  ])("matches brands that differ by %s", (_difference, brand, recallBrand) => {
+    expect(findMatchKind({ ...camembert, brand }, { brand: recallBrand })).toBe("possible");
+  });
+
+  it("does not match a brand found in the middle of the product's", () => {
+    const subject = { ...camembert, brand: "Jean-Éloi Varin" };
+    expect(findMatchKind(subject, { brand: "fromagerie d'éloi" })).toBeNull();
+  });
+
+  it("matches a retailer with a range that the notice names alone", () => {
+    expect(findMatchKind({ ...camembert, brand: "Auchan" }, { brand: "pouce" })).toBe("possible");
+  });
+
+  it("matches a long name that starts like the title", () => {
+    const name = "Camembert cru moulé à la louche, affiné en cave, croûte fleurie";
+    expect(findMatchKind({ ...camembert, name })).toBe("possible");
+  });
+
+  it("matches a word with its diminutive", () => {
+    expect(findMatchKind({ ...camembert, name: "Bâtons" }, { title: "bâtonnets" })).toBe(
+      "possible",
+    );
+  });
+
+  it("matches tea, whose folded name is an English article", () => {
+    expect(findMatchKind({ ...camembert, name: "Thé" }, { title: "thé vert" })).toBe("possible");
+  });
+
+  it("does not match on a free-from claim", () => {
+    const subject = { ...camembert, name: "Sablé sans sucres ajoutés" };
+    expect(findMatchKind(subject, { title: "brownie sans sucres ajoutés" })).toBeNull();
+  });
+
   it("matches any brand of a list", () => {
     expect(findMatchKind(camembert, { brand: "val fleuri / clos saint-aubrin" })).toBe("possible");
   });

@@ -1,19 +1,17 @@
 import type { RecallLot } from "./recall";
 import { findExactBarcode, getBarcodePrefix, listBarcodePrefixes } from "./recallBarcodes";
+import { isRetailer, isSameBrand } from "./recallBrands";
 import type { KeyedRecall, KeyedSubject, RecallCriteria, SubjectCriteria } from "./recallCriteria";
 import type { MatchKind } from "./recallMatch";
-import { isProductTerm, isRetailer } from "./recallTerms";
+import { containsSequence, isProductTerm, isSameTerm } from "./recallTerms";
 import { isInStoreBarcode } from "../barcode/barcode";
 
 /** The share of a name's product terms that a recall must contain. */
 const MIN_NAME_COVERAGE = 0.5;
-/** Higher, since a retailer's brand covers thousands of products. */
-const MIN_RETAILER_NAME_COVERAGE = 0.6;
-const MIN_STEM_LENGTH = 5;
-
-function containsSequence(terms: readonly string[], sequence: readonly string[]): boolean {
-  return ` ${terms.join(" ")} `.includes(` ${sequence.join(" ")} `);
-}
+/** Added for a retailer's brand, which covers thousands of products. */
+const RETAILER_EXTRA_COVERAGE = 0.1;
+/** Added when the recall lacks the name's first term, which in French says what a product is. */
+const MISSING_HEAD_EXTRA_COVERAGE = 0.15;
 
 /** Returns the terms by which `subject` has a brand of `recall`, or none. Words match whole. */
 function findSharedBrandTerms(subject: SubjectCriteria, recall: RecallCriteria): string[] {
@@ -23,17 +21,9 @@ function findSharedBrandTerms(subject: SubjectCriteria, recall: RecallCriteria):
       .flat();
   }
   const hasSharedBrand = recall.brands.some((recallBrand) =>
-    subject.brands.some(
-      (brand) => containsSequence(brand, recallBrand) || containsSequence(recallBrand, brand),
-    ),
+    subject.brands.some((brand) => isSameBrand(brand, recallBrand)),
   );
   return hasSharedBrand ? subject.brands.flat() : [];
-}
-
-/** "baton" is "batonnet", and "emince" is "emincee". */
-function isSameTerm(first: string, second: string): boolean {
-  if (Math.min(first.length, second.length) < MIN_STEM_LENGTH) return first === second;
-  return first.startsWith(second) || second.startsWith(first);
 }
 
 function matchesName(name: string[], recall: RecallCriteria, brandTerms: string[]): boolean {
@@ -42,12 +32,20 @@ function matchesName(name: string[], recall: RecallCriteria, brandTerms: string[
   const recallTerms = [...recall.titleTerms, ...recall.descriptionTerms];
   const sharedTerms = terms.filter((term) => recallTerms.some((other) => isSameTerm(term, other)));
   if (sharedTerms.length === 0) return false;
-  // In French the first term says what a product is, so any other single term is not enough.
-  if (sharedTerms.length === 1 && sharedTerms[0] !== terms[0]) return false;
+  const hasSharedHead = sharedTerms[0] === terms[0];
+  if (sharedTerms.length === 1 && !hasSharedHead) return false;
 
   const titleTerms = recall.titleTerms.filter(isNameTerm);
   if (titleTerms.length > 0 && titleTerms.every((term) => terms.includes(term))) return true;
-  const minCoverage = brandTerms.some(isRetailer) ? MIN_RETAILER_NAME_COVERAGE : MIN_NAME_COVERAGE;
+  // A long name goes on with claims and flavours that the title leaves out.
+  const hasRetailerBrand = brandTerms.some(isRetailer);
+  const hasSameStart = terms[0] === titleTerms[0] && sharedTerms.length > 1;
+  if (hasSameStart && !hasRetailerBrand) return true;
+
+  const minCoverage =
+    MIN_NAME_COVERAGE +
+    (hasRetailerBrand ? RETAILER_EXTRA_COVERAGE : 0) +
+    (hasSharedHead ? 0 : MISSING_HEAD_EXTRA_COVERAGE);
   return sharedTerms.length / terms.length >= minCoverage;
 }
 
@@ -109,11 +107,14 @@ export function matchSubjects<Subject>(
 
 /** Returns the lots listed under `barcode` or under no code. If it is not listed, all of them. */
 export function selectConcernedLots(lots: RecallLot[], barcode: string | null): RecallLot[] {
-  const isListedUnderBarcode = ({ code }: RecallLot) =>
-    code !== null &&
-    barcode !== null &&
-    (findExactBarcode(code) === barcode ||
-      listBarcodePrefixes(code).includes(getBarcodePrefix(barcode)));
-  if (!lots.some(isListedUnderBarcode)) return lots;
-  return lots.filter((lot) => lot.code === null || isListedUnderBarcode(lot));
+  if (barcode === null) return lots;
+  const prefix = getBarcodePrefix(barcode);
+  const concernedLots = lots.filter(
+    ({ code }) =>
+      code === null ||
+      code === barcode ||
+      findExactBarcode(code) === barcode ||
+      listBarcodePrefixes(code).includes(prefix),
+  );
+  return concernedLots.some(({ code }) => code !== null) ? concernedLots : lots;
 }

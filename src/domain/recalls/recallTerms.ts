@@ -1,76 +1,62 @@
+import { stemWord } from "../catalog/words";
 import { foldText } from "../text/normalize";
 
 /** Notices use the Latin alphabet only, and this is much faster than a Unicode letter class. */
 const FOLDED_WORD = /[a-z0-9]+/g;
+const DIGIT = /\d/;
+/** "Sans sucres ajoutés" is on unrelated products of one brand, and names none of them. */
+const FREE_FROM_CLAIM = /\bsans\s+\p{L}+(?:\s+ajout\p{L}+)?/giu;
+/** A term this long equals any term that starts with it. */
+export const MIN_PREFIX_LENGTH = 5;
 
+/** "The" is not listed, since it is also the folded "thé". */
 const STOP_WORDS = new Set(
-  `a au aux avec d dans de des du en et l la le les ou par pour sous sur un une
-   and in of the with con del el las los y`.split(/\s+/),
+  `a au aux avec d dans de des du en et l la le les ma mes mon ou par pour s sous sur un une
+   and in of with con del el las los y`.split(/\s+/),
 );
+
+const ABBREVIATIONS = new Map([
+  ["st", "saint"],
+  ["ste", "sainte"],
+  ["jbon", "jambon"],
+  ["choc", "chocolat"],
+]);
 
 /** Words of a title that describe the pack, the sale or the range, not the product. */
-const PACK_WORDS = new Set(
-  `g gr kg cl ml x bio organic aop aoc igp pot sachet barquette boite bouteille paquet lot piece
-   tranche vrac environ env vendu vendue rayon coupe traditionnel trad produit marque
-   original classic classique saveur recette`.split(/\s+/),
+const PACK_TERMS = new Set(
+  listTerms(`g gr kg cl ml x bio biologique organic aop aoc igp msc asc pot sachet barquette boite
+    bouteille bocal brique etui paquet pack format lot piece tranche vrac environ env vendu rayon
+    coupe traditionnel trad produit marque original classic classique saveur recette flavor flavour
+    gout facon qualite superieur extra veritable mini maxi origine france francais francaise`),
 );
 
-/** Legal forms and trade names, which unrelated brands share and shoppers leave out. */
-const COMPANY_WORDS = new Set(
-  `e sa sas sarl earl gaec scea ets gmbh co maison ferme fromagerie laiterie boucherie charcuterie
-   laboratoire produit`.split(/\s+/),
-);
-
-/** A retailer's name stands for all its ranges: "carrefour" for "carrefour le marché". */
-const RETAILERS = new Set(
-  listTerms(`aldi auchan biocoop carrefour casino cora franprix intermarche leclerc lidl metro
-    monoprix netto picard u`),
-);
-
-const PLACEHOLDER_BRAND =
-  /^(?:(?:produits? |marque )?(?:sans|aucune?|pas de|neutres?|neant|non|inconnue?|unknown|no brand|sin marca)\b|(?:n\/?a|nc|ras|sm|vrac|bio|generique|marque blanche|x+|0)$|[^a-z0-9]*$)/;
-const BRAND_SEPARATORS = /[/,;|()¤\n]| - | ou /;
-const STARTS_WITH_DIGIT = /^\d|^x\d/;
-
-export function isPlaceholderBrand(brand: string): boolean {
-  return PLACEHOLDER_BRAND.test(foldText(brand).trim());
+/** Stemmed words without stop words, in their order. `foldedText` is `foldText` output. */
+export function listFoldedTerms(foldedText: string): string[] {
+  return (foldedText.match(FOLDED_WORD) ?? [])
+    .filter((word) => !STOP_WORDS.has(word))
+    .map((word) => stemWord(ABBREVIATIONS.get(word) ?? word));
 }
 
-/** Makes the singular and the plural equal. */
-function stemWord(word: string): string {
-  return word.length > 3 && (word.endsWith("s") || word.endsWith("x")) ? word.slice(0, -1) : word;
-}
-
-function listFoldedTerms(foldedText: string): string[] {
-  const words = foldedText.match(FOLDED_WORD) ?? [];
-  return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);
-}
-
-/** Folded, stemmed words without stop words, in their order. */
 export function listTerms(text: string): string[] {
   return listFoldedTerms(foldText(text));
 }
 
+/** The terms of a product's name or a recall's title, which may include the brand. */
+export function listNameTerms(name: string): string[] {
+  return listTerms(name.replace(FREE_FROM_CLAIM, ""));
+}
+
 export function isProductTerm(term: string): boolean {
-  return term.length > 1 && !PACK_WORDS.has(term) && !STARTS_WITH_DIGIT.test(term);
+  return term.length > 1 && !PACK_TERMS.has(term) && !DIGIT.test(term);
 }
 
-/** Splits a brand field into its real brands, each as its distinctive terms. */
-export function listBrands(brandText: string): string[][] {
-  const foldedText = foldText(brandText);
-  if (PLACEHOLDER_BRAND.test(foldedText.trim())) return [];
-  return foldedText
-    .split(BRAND_SEPARATORS)
-    .filter((brand) => !PLACEHOLDER_BRAND.test(brand.trim()))
-    .map((brand) => listFoldedTerms(brand).filter((term) => !COMPANY_WORDS.has(term)))
-    .filter((terms) => terms.length > 0);
+/** "baton" is "batonnet", and "choco" is "chocolat". */
+export function isSameTerm(first: string, second: string): boolean {
+  if (first.length < MIN_PREFIX_LENGTH || second.length < MIN_PREFIX_LENGTH)
+    return first === second;
+  return first.startsWith(second) || second.startsWith(first);
 }
 
-export function isRetailer(term: string): boolean {
-  return RETAILERS.has(term);
-}
-
-/** Returns the retailer that a multi-word `brand` starts with. */
-export function findRetailer([firstTerm = "", ...otherTerms]: string[]): string | null {
-  return otherTerms.length > 0 && isRetailer(firstTerm) ? firstTerm : null;
+export function containsSequence(terms: readonly string[], sequence: readonly string[]): boolean {
+  return ` ${terms.join(" ")} `.includes(` ${sequence.join(" ")} `);
 }

@@ -5,7 +5,7 @@ import { Button } from "@components/buttons/Button";
 import { EmptyState } from "@components/feedback/EmptyState";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { FeedStatusNotice } from "@components/recalls/FeedStatusNotice";
-import type { RecallFeedFilter } from "@db/repositories/recallRepository";
+import type { RecallFeedFilter } from "@db/repositories/recallFeedRepository";
 import type { RecallSyncState } from "@domain/recalls/recallSync";
 import { useSyncRecallsMutation } from "@hooks/recallFeedStatus";
 import { resetRecallFilters } from "@redux/recallFeedSlice";

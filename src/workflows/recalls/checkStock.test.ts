@@ -18,7 +18,13 @@ import { addTestStockItem, getDateIn, TODAY } from "@test/helpers/stockFixtures"
 
 import { syncRecalls } from "./syncRecalls";
 import { saveLookupAnswer } from "../products/saveLookupAnswer";
-import { consumeStockItem, discardStockItem, updateStockItem } from "../stock/changeStockItem";
+import {
+  consumeStockItem,
+  deleteStockItem,
+  discardStockItem,
+  undoStockChange,
+  updateStockItem,
+} from "../stock/changeStockItem";
 
 const CAMEMBERT_RECORD = buildRecord("r1", 0, {
   libelle: "camembert au lait cru 250g",
@@ -142,6 +148,15 @@ describe("earlier recalls", () => {
   });
 });
 
+it("reports no change to the matches after a sync that finds the same ones", async () => {
+  await addRecalledItem();
+  await syncFeed(session, [buildBarcodeRecord("r1")]);
+  const onChange = jest.fn();
+  session.database.subscribe(["recall_matches"], onChange);
+  await syncRecalls(session);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
 describe("past items", () => {
   it.each([
     [60, ["consumed"]],
@@ -183,6 +198,13 @@ describe("Not my lot", () => {
   it("is reversible", async () => {
     await deleteMatchAnswer(session.database, itemId, "r1");
     expect(await listMatchSections(session)).toEqual(["barcode"]);
+  });
+
+  it("survives an undone delete, even with a sync in between", async () => {
+    const change = await deleteStockItem(session, itemId);
+    await syncRecalls(session);
+    await undoStockChange(session, change!);
+    expect(await listMatchSections(session)).toEqual(["answered"]);
   });
 
   it("survives the feed being downloaded again", async () => {

@@ -3,10 +3,9 @@ import type { Executor } from "@db/Database";
 import { getProfile } from "@db/repositories/profileRepository";
 import { deleteOutdatedAnswers } from "@db/repositories/recallAnswerRepository";
 import {
-  dequeueItems,
+  dequeueItemIds,
   getStockCoverage,
   listItemsToCheck,
-  listQueuedItemIds,
 } from "@db/repositories/recallCheckRepository";
 import { findBarcodeRecalls, findSubjectRecalls } from "@db/repositories/recallLookupRepository";
 import {
@@ -56,13 +55,12 @@ async function findMatches(executor: Executor, items: CheckedItem[]): Promise<Ma
 
 /** Returns the number of items taken from the queue. */
 async function checkNextBatch(transaction: Executor, today: CalendarDate): Promise<number> {
-  const itemIds = await listQueuedItemIds(transaction, BATCH_SIZE);
+  const itemIds = await dequeueItemIds(transaction, BATCH_SIZE);
   if (itemIds.length === 0) return 0;
   const items = await listItemsToCheck(transaction, itemIds, today);
   const matches = await findMatches(transaction, items);
   await replaceMatches(transaction, itemIds, matches);
   await deleteOutdatedAnswers(transaction, matches);
-  await dequeueItems(transaction, itemIds);
   return itemIds.length;
 }
 

@@ -1,4 +1,5 @@
-import { findRecall, markRecallSeen } from "@db/repositories/recallRepository";
+import { markRecallSeen } from "@db/repositories/recallFeedRepository";
+import { findRecall } from "@db/repositories/recallRepository";
 import { getRecallSyncState } from "@db/repositories/recallSyncStateRepository";
 import { getFeedStatus } from "@domain/recalls/recallSync";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";

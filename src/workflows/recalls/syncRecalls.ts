@@ -136,13 +136,13 @@ export function syncRecalls(session: Session): Promise<RecallSyncResult> {
   return startSync(session, true);
 }
 
-/** Syncs if 6 hours have passed, and otherwise only resumes an unfinished backfill. */
+/** Syncs if 6 hours have passed. Otherwise resumes an unfinished backfill or retries a failure. */
 export async function syncRecallsIfDue(session: Session): Promise<RecallSyncResult> {
   const now = session.services.clock.getNow();
   const state = await getRecallSyncState(session.database);
   if (isSyncDue(state, now)) return startSync(session, true);
-  const hasBackfillEnded = getBackfillProgress(state, toCalendarDate(now)) === 1;
-  return hasBackfillEnded ? "skipped" : startSync(session, false);
+  if (getBackfillProgress(state, toCalendarDate(now)) < 1) return startSync(session, false);
+  return state.hasFailed ? startSync(session, true) : "skipped";
 }
 
 export function isRecallSyncRunning(session: Session): boolean {

@@ -12,7 +12,7 @@ import {
 } from "@test/helpers/recallFixtures";
 import { addTestStockItem } from "@test/helpers/stockFixtures";
 
-import { isRecallSyncRunning } from "./syncRecalls";
+import { isRecallSyncRunning, syncRecalls } from "./syncRecalls";
 import { watchRecalls } from "./watchRecalls";
 
 let session: TestSession;
@@ -66,6 +66,15 @@ it("syncs on reconnect after 6 hours", async () => {
   await waitForTasks();
   session.services.network.setOnline(true);
   expect(await countSyncsAfterLaunch()).toBe(1);
+});
+
+it("retries a failed sync after 15 minutes", async () => {
+  session.services.http.intercept({ status: 503, body: "" }, { count: 1 });
+  await syncRecalls(session);
+  const syncCount = countSyncs();
+  await session.services.clock.advance(HOUR_MS / 4);
+  await waitForTasks();
+  expect(countSyncs()).toBe(syncCount + 1);
 });
 
 it("notifies when a recalled item is added", async () => {

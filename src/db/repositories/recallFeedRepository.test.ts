@@ -6,7 +6,7 @@ import {
   syncFeed,
 } from "@test/helpers/recallFixtures";
 
-import { getRecallFeedPage, type RecallFeedFilter } from "./recallRepository";
+import { getRecallFeedPage, type RecallFeedFilter } from "./recallFeedRepository";
 
 const NO_FILTER: RecallFeedFilter = { category: null, searchText: "" };
 
@@ -40,11 +40,21 @@ it("combines a search with a category", async () => {
   expect(await listIds({ category: "food", searchText: "cre" })).toEqual(["cream"]);
 });
 
+it("finds a word that hundreds of recalls have, newest first", async () => {
+  const records = Array.from({ length: 250 }, (_, index) =>
+    buildRecord(`ham-${index}`, index === 99 ? 0 : -2, { libelle: "jambon cuit" }),
+  );
+  await syncFeed(session, records);
+  expect((await listIds({ searchText: "jamb" }))[0]).toBe("ham-99");
+});
+
 it.each([
   ["CRE", ["cream", "toy"]],
   ["oeuf", ["eggs"]],
   ["fleuri creme", ["cream"]],
   [RECALLED_BARCODE, ["eggs"]],
+  [RECALLED_BARCODE.replace(/^(.)(.{6})/, "$1 $2 "), ["eggs"]],
+  ["reme", []],
   ["%", ["cream"]],
   ["_", []],
 ])("finds %p", async (searchText, expectedIds) => {
