@@ -37,6 +37,12 @@ describe("identifyProduct", () => {
     expect(identify("Selección", ["es:Quesos curados"]).category).toBe("dairy");
   });
 
+  it("keeps ultra-processed cut vegetables in the fridge", () => {
+    expect(identify("Crudités et sauce", [], { lang: "fr", nova_group: 4 }).location).toBe(
+      "fridge",
+    );
+  });
+
   it("puts a frozen form in the freezer", () => {
     expect(identify("Garden peas", ["en:vegetables", "en:frozen-vegetables"])).toEqual({
       foodId: "peas",

@@ -106,9 +106,12 @@ function identifyAisle(facts: ProductFacts, tags: TagReading, name: ParsedName):
   }
   const storage =
     tags.food ?? name.head?.storage ?? guessStorageFromTagText(facts.categoryTags) ?? GROCERY;
-  // A processed product named after a fruit is a sweet, a purée or a pickle.
+  // A processed product named after a fruit is a sweet, a purée or a pickle. A cut salad,
+  // which carries a use-by date, stays one whatever its dressing holds.
   const isFlavourName =
-    storage.category === "produce" && (facts.novaGroup ?? 0) >= PROCESSED_NOVA_GROUP;
+    storage.category === "produce" &&
+    storage.dateType !== "use_by" &&
+    (facts.novaGroup ?? 0) >= PROCESSED_NOVA_GROUP;
   return applyForms({ food: null, storage: isFlavourName ? GROCERY : storage }, forms);
 }
 

@@ -22,7 +22,7 @@ export const BAKERY_WORDS: AisleWordList[] = [
       forêt-noire, tropézienne, tatin, bûche, profiteroles, chou à la crème, choux à la crème,
       palmier, kouglof, bugnes, churros, baklava, strudel, fondant, marbré, génoise, savane,
       roulé, friand, feuilleté, tourte, cramique, craquelin, pogne, pastis landais, pithiviers,
-      congolais, mignardises, petits fours, viennoise, panini, tresse`,
+      congolais, mignardises, petits fours, viennoise, panini, tresse au beurre`,
     es: `panadería, bollito, candeal, payés, baguetina, chusco, marquesas, miguelitos, cocas,
       hornazo, bica, filloas, frixuelos, chocolatín, berlinesa, pepito, xuixo, cuernito, cuerno,
       orejas de carnaval, trenza, tronco de Navidad, selva negra, sacher, repostería, pastelería,

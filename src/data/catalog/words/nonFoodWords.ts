@@ -39,7 +39,7 @@ export const NON_FOOD_WORDS: AisleWordList[] = [
       vacuum, bucket, gloves, pegs, clothes, dryer sheets, softener, insect, insecticide,
       repellent, mousetrap, mothballs, paper, plastic, disposable, straws, toothpicks,
       cocktail sticks, charcoal, lighter, tape, glue, twine, Ziploc, Tupperware, tablecloth,
-      tea towel, shoe, ammonia, filter, toilet, hangers, lint, extension cord, towels, containers,
+      tea towel, shoe, ammonia, filter, toilet, hangers, lint, extension cord, towels, storage containers,
       fly spray, soda crystals, muffin cases, cupcake cases, cake cases, cupcake liners,
       wooden skewers, bamboo skewers`,
     fr: `ménage, ménager, linge, vaisselle, lave-vaisselle, sol, vitres, WC, déboucheur,

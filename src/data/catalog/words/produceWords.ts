@@ -1,4 +1,4 @@
-import { CHILLED_PRODUCE, PRODUCE } from "../storage";
+import { CHILLED_PRODUCE, PREPARED_PRODUCE, PRODUCE } from "../storage";
 import type { AisleWordList } from "./wordList";
 
 export const PRODUCE_WORDS: AisleWordList[] = [
@@ -13,10 +13,10 @@ export const PRODUCE_WORDS: AisleWordList[] = [
       tomatillo, galangal, lotus root, rapini, broccoli rabe, choy sum, nettles, cardoon,
       black truffle, morel, enoki, cremini, poblano, scotch bonnet, gourd, cactus, nopales,
       gooseberry, elderberry, mulberry, boysenberry, loganberry, lingonberry, huckleberry,
-      crudites, slaw, lima beans, wax beans, mustard greens, courgetti, ramps, fiddleheads`,
+      lima beans, wax beans, mustard greens, courgetti, ramps, fiddleheads`,
     fr: `légumes, tétragone, arbouse, bigarade, clémenvilla, oronge, origan frais, pois,
       cocos de Paimpol, brèdes, raiponce, mizuna, barbe de capucin, poirée, cornue, agaric,
-      coulemelle, mousseron, crudités, herbes, fines herbes, chou-rave, trévise, oseille, cerfeuil,
+      coulemelle, mousseron, herbes, fines herbes, chou-rave, trévise, oseille, cerfeuil,
       pourpier, salicorne, pissenlit, salsifis, scorsonère, crosnes, cardon, pâtisson, chayote,
       christophine, igname, taro, ortie, truffe, bolet, trompette de la mort, pied de mouton,
       lactaire, graines germées, airelles, groseille à maquereau, baies, sureau, mélisse, rougette,
@@ -27,6 +27,12 @@ export const PRODUCE_WORDS: AisleWordList[] = [
       jícama, ñame, malanga, nopales, tomatillo, trufa, colmenillas, calçots, ajetes, ajos tiernos,
       brotes, bayas, epazote, quelites, huitlacoche, batavia, radicchio, salsifí, calabacita,
       pencas`,
+  },
+  {
+    storage: PREPARED_PRODUCE,
+    en: `crudites, slaw`,
+    fr: `crudités`,
+    es: `crudités`,
   },
   {
     storage: PRODUCE,
