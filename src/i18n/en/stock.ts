@@ -109,7 +109,7 @@ export const stock = {
     dateType: "Type of date",
     moreDetails: "More details",
     lot: "Lot number",
-    lotPlaceholder: "Helps to check a recall",
+    lotPlaceholder: "For recall checks",
     openProduct: "Product details",
     openRecall: "Check the recall",
   },

@@ -112,7 +112,7 @@ export const stock: Translation<typeof source> = {
     dateType: "Tipo de fecha",
     moreDetails: "Más detalles",
     lot: "Número de lote",
-    lotPlaceholder: "Útil si hay una retirada",
+    lotPlaceholder: "Por si hay retirada",
     openProduct: "Ficha del producto",
     openRecall: "Ver la retirada",
   },

@@ -112,7 +112,7 @@ export const stock: Translation<typeof source> = {
     dateType: "Type de date",
     moreDetails: "Plus de détails",
     lot: "Numéro de lot",
-    lotPlaceholder: "Utile en cas de rappel",
+    lotPlaceholder: "En cas de rappel",
     openProduct: "Fiche produit",
     openRecall: "Voir le rappel",
   },

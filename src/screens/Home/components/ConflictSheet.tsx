@@ -32,9 +32,6 @@ export function ConflictSheet({ conflicts, onClose }: ConflictSheetProps) {
   return (
     <Sheet onClose={onClose}>
       <SheetContent title={t("home.conflicts.title", { count })} footer={footer}>
-        <Text variant="secondary" color="textSecondary">
-          {t("home.conflicts.explanation", { count })}
-        </Text>
         <RowGroup>
           {conflicts.map(({ product: { barcode, name, foodId, category }, verdict }) => (
             <ListRow
@@ -50,6 +47,9 @@ export function ConflictSheet({ conflicts, onClose }: ConflictSheetProps) {
             </ListRow>
           ))}
         </RowGroup>
+        <Text variant="secondary" color="textSecondary">
+          {t("home.conflicts.explanation", { count })}
+        </Text>
       </SheetContent>
     </Sheet>
   );
