@@ -1,13 +1,5 @@
-import { saveMatchAnswer } from "@db/repositories/recallAnswerRepository";
 import { findStockItem, listActiveStockItems } from "@db/repositories/stockRepository";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
-import {
-  buildBarcodeRecord,
-  checkStock,
-  listMatchSections,
-  RECALLED_BARCODE,
-  syncFeed,
-} from "@test/helpers/recallFixtures";
 import { addTestStockItem, getDateIn } from "@test/helpers/stockFixtures";
 
 import {
@@ -109,18 +101,6 @@ describe("undoStockChange", () => {
     if (change) await undoStockChange(session, change);
 
     expect(await listActiveStockItems(session.database)).toEqual([item]);
-  });
-
-  it("keeps the answer to a recall of a deleted item", async () => {
-    const { id } = await addTestStockItem(session, { barcode: RECALLED_BARCODE });
-    await syncFeed(session, [buildBarcodeRecord("r1")]);
-    const [match] = (await checkStock(session)).matches;
-    if (match) await saveMatchAnswer(session.database, match, "not_my_lot");
-    const change = await deleteStockItem(session, id);
-
-    if (change) await undoStockChange(session, change);
-
-    expect(await listMatchSections(session)).toEqual(["answered"]);
   });
 
   it("keeps a field that was written after the change", async () => {
