@@ -22,12 +22,17 @@ export type RecallCriteria = {
   descriptionTerms: string[];
 };
 
+export type ParsedName = {
+  /** Every term, since the brand may be among them. */
+  terms: string[];
+  productTerms: string[];
+};
+
 export type SubjectCriteria = {
   barcode: string | null;
   lacksBarcode: boolean;
   brands: Brand[];
-  /** Every term of each name, since the brand may be among them. */
-  names: string[][];
+  names: ParsedName[];
 };
 
 /** The other names and brands under which a scanned product is known. */
@@ -50,15 +55,19 @@ function isGlobalBarcode(barcode: string | null): boolean {
   return barcode !== null && !isInStoreBarcode(barcode);
 }
 
-function listProductTerms(text: string): string[] {
-  return removeDuplicates(listNameTerms(text).filter(isProductTerm)).slice(0, MAX_TERM_COUNT);
+function parseName(text: string): ParsedName {
+  const terms = listNameTerms(text);
+  return {
+    terms,
+    productTerms: [...new Set(terms)].filter(isProductTerm).slice(0, MAX_TERM_COUNT),
+  };
 }
 
 function buildRecallCriteria(recall: Recall): RecallCriteria {
   const codes = removeDuplicates(recall.lots.map((lot) => lot.code));
   const brands = listBrands(recall.brand ?? "");
-  const titleTerms = listProductTerms(recall.title);
-  const descriptionTerms = listProductTerms(recall.notice.description ?? "");
+  const titleTerms = parseName(recall.title).productTerms;
+  const descriptionTerms = parseName(recall.notice.description ?? "").productTerms;
   return {
     barcodes: recall.barcodes,
     barcodePrefixes: removeDuplicates(codes.flatMap(listBarcodePrefixes)),
@@ -77,9 +86,7 @@ function buildSubjectCriteria(
     barcode,
     lacksBarcode: !isGlobalBarcode(barcode),
     brands: removeDuplicates([brand, ...aliases.brands]).flatMap(listBrands),
-    names: removeDuplicates([name, frenchName, ...aliases.names]).map((text) =>
-      listNameTerms(text).slice(0, MAX_TERM_COUNT),
-    ),
+    names: removeDuplicates([name, frenchName, ...aliases.names]).map(parseName),
   };
 }
 
@@ -92,14 +99,15 @@ function buildPrefixKey(barcodePrefix: string): string {
 }
 
 /** The two namespaces keep a scanned product from reading the recalls that list other barcodes. */
-function listTextKeys(
-  recallLacksBarcode: boolean,
-  brandKeyTerms: string[],
-  productTerms: string[],
-): string[] {
-  const namespace = recallLacksBarcode ? "text" : "both";
-  const prefixes = productTerms.map((term) => term.slice(0, MIN_PREFIX_LENGTH));
-  return brandKeyTerms.flatMap((brand) => prefixes.map((term) => `${namespace}:${brand} ${term}`));
+function buildTextKeys(recallLacksBarcode: boolean, termPairs: string[]): string[] {
+  const namespace = recallLacksBarcode ? "text:" : "both:";
+  return termPairs.map((termPair) => namespace + termPair);
+}
+
+function listTermPairs(brandKeyTerms: string[], productTerms: string[]): string[] {
+  return brandKeyTerms.flatMap((brandTerm) =>
+    productTerms.map((term) => `${brandTerm} ${term.slice(0, MIN_PREFIX_LENGTH)}`),
+  );
 }
 
 function listRecallKeys(recall: RecallCriteria): string[] {
@@ -108,18 +116,20 @@ function listRecallKeys(recall: RecallCriteria): string[] {
   return [
     ...recall.barcodes.map(buildBarcodeKey),
     ...recall.barcodePrefixes.map(buildPrefixKey),
-    ...listTextKeys(recall.lacksBarcode, brandKeyTerms, productTerms),
+    ...buildTextKeys(recall.lacksBarcode, listTermPairs(brandKeyTerms, productTerms)),
   ];
 }
 
 function listSubjectKeys({ barcode, lacksBarcode, brands, names }: SubjectCriteria): string[] {
-  const nameTerms = [...new Set(names.flat())];
-  const productTerms = nameTerms.filter(isProductTerm);
-  const brandKeyTerms = listBrandKeyTerms(brands.length > 0 ? brands : [nameTerms]);
+  const productTerms = [...new Set(names.flatMap((name) => name.productTerms))];
+  // Without a brand, only a name of several terms can hold both a brand and a product.
+  const possibleBrands =
+    brands.length > 0 ? brands : names.map(({ terms }) => terms).filter(({ length }) => length > 1);
+  const termPairs = listTermPairs(listBrandKeyTerms(possibleBrands), productTerms);
   return [
     ...(barcode ? [buildBarcodeKey(barcode), buildPrefixKey(getBarcodePrefix(barcode))] : []),
-    ...listTextKeys(true, brandKeyTerms, productTerms),
-    ...(lacksBarcode ? listTextKeys(false, brandKeyTerms, productTerms) : []),
+    ...buildTextKeys(true, termPairs),
+    ...(lacksBarcode ? buildTextKeys(false, termPairs) : []),
   ];
 }
 

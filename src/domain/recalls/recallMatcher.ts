@@ -1,9 +1,15 @@
 import type { RecallLot } from "./recall";
 import { findExactBarcode, getBarcodePrefix, listBarcodePrefixes } from "./recallBarcodes";
 import { isRetailer, isSameBrand } from "./recallBrands";
-import type { KeyedRecall, KeyedSubject, RecallCriteria, SubjectCriteria } from "./recallCriteria";
+import type {
+  KeyedRecall,
+  KeyedSubject,
+  ParsedName,
+  RecallCriteria,
+  SubjectCriteria,
+} from "./recallCriteria";
 import type { MatchKind } from "./recallMatch";
-import { containsSequence, isProductTerm, isSameTerm } from "./recallTerms";
+import { containsSequence, isSameTerm } from "./recallTerms";
 import { isInStoreBarcode } from "../barcode/barcode";
 
 /** The share of a name's product terms that a recall must contain. */
@@ -17,7 +23,9 @@ const MISSING_HEAD_EXTRA_COVERAGE = 0.15;
 function findSharedBrandTerms(subject: SubjectCriteria, recall: RecallCriteria): string[] {
   if (subject.brands.length === 0) {
     return recall.brands
-      .filter((recallBrand) => subject.names.some((name) => containsSequence(name, recallBrand)))
+      .filter((recallBrand) =>
+        subject.names.some(({ terms }) => containsSequence(terms, recallBrand)),
+      )
       .flat();
   }
   const hasSharedBrand = recall.brands.some((recallBrand) =>
@@ -26,9 +34,9 @@ function findSharedBrandTerms(subject: SubjectCriteria, recall: RecallCriteria):
   return hasSharedBrand ? subject.brands.flat() : [];
 }
 
-function matchesName(name: string[], recall: RecallCriteria, brandTerms: string[]): boolean {
-  const isNameTerm = (term: string) => isProductTerm(term) && !brandTerms.includes(term);
-  const terms = [...new Set(name)].filter(isNameTerm);
+function matchesName(name: ParsedName, recall: RecallCriteria, brandTerms: string[]): boolean {
+  const isNameTerm = (term: string) => !brandTerms.includes(term);
+  const terms = name.productTerms.filter(isNameTerm);
   const recallTerms = [...recall.titleTerms, ...recall.descriptionTerms];
   const sharedTerms = terms.filter((term) => recallTerms.some((other) => isSameTerm(term, other)));
   if (sharedTerms.length === 0) return false;
@@ -50,8 +58,11 @@ function matchesName(name: string[], recall: RecallCriteria, brandTerms: string[
 }
 
 /** Some products have no other name than their brand, which the title must then repeat. */
-function matchesBrandAsName(name: string[], recall: RecallCriteria, brandTerms: string[]): boolean {
-  const terms = name.filter(isProductTerm);
+function matchesBrandAsName(
+  { productTerms: terms }: ParsedName,
+  recall: RecallCriteria,
+  brandTerms: string[],
+): boolean {
   return (
     terms.length > 0 &&
     terms.every(
@@ -75,7 +86,8 @@ function matchesText(subject: SubjectCriteria, recall: RecallCriteria): boolean 
 function matchesPrefix({ barcode, names }: SubjectCriteria, recall: RecallCriteria): boolean {
   if (barcode === null || !recall.barcodePrefixes.includes(getBarcodePrefix(barcode))) return false;
   if (!isInStoreBarcode(barcode)) return true;
-  if (!names.flat().some(isProductTerm)) return recall.barcodePrefixes.includes(barcode);
+  const hasName = names.some(({ productTerms }) => productTerms.length > 0);
+  if (!hasName) return recall.barcodePrefixes.includes(barcode);
   return names.some((name) => matchesName(name, recall, []));
 }
 

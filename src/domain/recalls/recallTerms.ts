@@ -5,7 +5,7 @@ import { foldText } from "../text/normalize";
 const FOLDED_WORD = /[a-z0-9]+/g;
 const DIGIT = /\d/;
 /** "Sans sucres ajoutés" is on unrelated products of one brand, and names none of them. */
-const FREE_FROM_CLAIM = /\bsans\s+\p{L}+(?:\s+ajout\p{L}+)?/giu;
+const FREE_FROM_CLAIM = /\bsans [a-z]+(?: ajout[a-z]+)?/g;
 /** A term this long equals any term that starts with it. */
 export const MIN_PREFIX_LENGTH = 5;
 
@@ -43,7 +43,7 @@ export function listTerms(text: string): string[] {
 
 /** The terms of a product's name or a recall's title, which may include the brand. */
 export function listNameTerms(name: string): string[] {
-  return listTerms(name.replace(FREE_FROM_CLAIM, ""));
+  return listFoldedTerms(foldText(name).replace(FREE_FROM_CLAIM, ""));
 }
 
 export function isProductTerm(term: string): boolean {
@@ -58,5 +58,8 @@ export function isSameTerm(first: string, second: string): boolean {
 }
 
 export function containsSequence(terms: readonly string[], sequence: readonly string[]): boolean {
-  return ` ${terms.join(" ")} `.includes(` ${sequence.join(" ")} `);
+  return terms.some(
+    (term, start) =>
+      term === sequence[0] && sequence.every((other, offset) => terms[start + offset] === other),
+  );
 }

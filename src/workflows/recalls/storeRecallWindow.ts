@@ -6,8 +6,8 @@ import type { SyncWindow } from "@domain/recalls/recallSync";
 
 import type { Session } from "../session";
 
-/** Validating and storing this many records stays well under 50 ms without a JIT. */
-const BATCH_SIZE = 16;
+/** Validating and storing this many records, with a WAL checkpoint, stays under 50 ms without a JIT. */
+const BATCH_SIZE = 12;
 
 /**
  * Fetches `window` whole, then stores its valid records in batches that yield. Returns the id of
@@ -19,10 +19,10 @@ export async function storeRecallWindow(
   unseenStartDate: CalendarDate,
 ): Promise<string[]> {
   const records = await fetchRecallRecords(services.http, window, signal);
+  await services.clock.sleep(0);
   const receivedIds: string[] = [];
   let validCount = 0;
   for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
-    await services.clock.sleep(0);
     const batch = records.slice(offset, offset + BATCH_SIZE);
     const recalls = batch.flatMap((record) => recallRecordSchema.safeParse(record).data ?? []);
     await database.runInTransaction((transaction) =>
@@ -32,6 +32,7 @@ export async function storeRecallWindow(
     receivedIds.push(
       ...batch.flatMap((record) => recallIdSchema.safeParse(record).data?.numero_fiche ?? []),
     );
+    await services.clock.sleep(0);
   }
   if (records.length > 1 && validCount === 0) {
     throw new RecallRequestError(`None of the ${records.length} records received is valid`);

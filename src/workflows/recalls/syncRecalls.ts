@@ -32,6 +32,13 @@ const getSyncState = defineSessionState(() => ({
   runningSync: null as Promise<RecallSyncResult> | null,
 }));
 
+/** Runs the check in steps of its own, apart from the download before it and the one after it. */
+async function checkBetweenDownloads(session: Session): Promise<void> {
+  await session.services.clock.sleep(0);
+  await checkQueuedItems(session);
+  await session.services.clock.sleep(0);
+}
+
 async function syncRecentWindows(session: Session, today: CalendarDate): Promise<void> {
   const { database, services } = session;
   const startedAt = services.clock.getNow();
@@ -56,7 +63,7 @@ async function syncRecentWindows(session: Session, today: CalendarDate): Promise
       hasFailed: false,
     });
   });
-  await checkQueuedItems(session);
+  await checkBetweenDownloads(session);
 }
 
 /** Progress is saved after each window, so an interrupted backfill resumes at that window. */
@@ -73,7 +80,7 @@ async function runBackfill(session: Session, today: CalendarDate): Promise<void>
         hasFailed: false,
       });
     });
-    await checkQueuedItems(session);
+    await checkBetweenDownloads(session);
   }
 }
 
