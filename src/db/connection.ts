@@ -35,10 +35,12 @@ export async function openDatabase(driver: SqliteDriver, keyStore: KeyStore): Pr
   const connection = await driver.openConnection();
   try {
     await applyKey(connection, key);
-    // A 16 MB page cache avoids decrypting the same pages again on each read.
+    // A 16 MB page cache avoids decrypting the same pages again on each read. A checkpoint runs
+    // inside a commit and blocks every read, so it is kept to a quarter of the default size.
     await connection.executeScript(`
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = NORMAL;
+      PRAGMA wal_autocheckpoint = 250;
       PRAGMA foreign_keys = ON;
       PRAGMA cache_size = -16000;
     `);

@@ -36,7 +36,7 @@ it.each([
 it("stops personalised ads once consent is withdrawn in Settings", async () => {
   const app = await renderHome("personalised");
 
-  await app.navigate("Settings", { screen: "AdConsentSettings" });
+  app.navigate("Settings", { screen: "AdConsentSettings" });
   await app.user.press(await screen.findByRole("radio", { name: /^Refuse/ }));
   await app.user.press(screen.getByRole("button", { name: "Back" }));
 
@@ -47,7 +47,7 @@ it("shows no ad in shopping mode", async () => {
   const app = await renderHome("personalised");
   const { listId } = await createTestList(app.session, [{ name: "Lemons" }]);
 
-  await app.navigate("Shopping", { listId });
+  app.navigate("Shopping", { listId });
   await screen.findByText("Lemons");
 
   expect(screen.queryByText(/test ad/)).toBeNull();

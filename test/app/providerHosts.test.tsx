@@ -20,7 +20,7 @@ async function openRecallWithImage(imageUrl) {
     liens_vers_les_images: imageUrl,
   });
   const app = await renderApp({ seed: (session) => syncFeed(session, [record]) });
-  await app.navigate("RecallDetail", { recallId: "2027-01-0001" });
+  app.navigate("RecallDetail", { recallId: "2027-01-0001" });
   await screen.findByRole("heading", { name: "Tomme" });
 }
 
@@ -33,7 +33,7 @@ it.each(FOREIGN_URLS)(
       { code: BARCODE, product_name: "Tomme", image_url: imageUrl },
     ]);
 
-    await app.navigate("Product", { barcode: BARCODE });
+    app.navigate("Product", { barcode: BARCODE });
     await screen.findByRole("heading", { name: "Tomme" });
     await clock.advance(0);
 

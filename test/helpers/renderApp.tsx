@@ -70,8 +70,9 @@ async function prepareServices({ isFirstRun, seed, ...sessionOptions }: RenderAp
 export async function renderApp(options: RenderAppOptions = {}) {
   const services = await prepareServices(options);
 
-  const navigate: typeof navigationRef.navigate = (...parameters: unknown[]) =>
-    act(async () => navigationRef.navigate(...(parameters as [never])));
+  const navigate: typeof navigationRef.navigate = (...parameters: unknown[]) => {
+    act(() => navigationRef.navigate(...(parameters as [never])));
+  };
 
   const app = {
     ...(await launchApp(services)),
