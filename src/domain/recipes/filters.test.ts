@@ -1,6 +1,6 @@
 import { buildCandidate, buildRecipe, buildStockIndex } from "@test/helpers/recipeFixtures";
 
-import { filterMatches, type RecipeSearch } from "./filters";
+import { filterMatches, listRecipeFilters, type RecipeSearch } from "./filters";
 import { matchRecipe } from "./ranking";
 
 const stock = buildStockIndex([buildCandidate("egg")]);
@@ -51,4 +51,9 @@ describe("filters", () => {
   it("accept any of several courses", () => {
     expect(listTitles({ filters: ["soup", "breakfast"] })).toEqual(["Omelette", "Velouté"]);
   });
+});
+
+it("offers a vegetarian only the diet filter that narrows the results", () => {
+  const filters = listRecipeFilters("vegetarian");
+  expect(filters.filter((filter) => filter.startsWith("veg"))).toEqual(["vegan"]);
 });

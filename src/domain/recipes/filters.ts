@@ -4,6 +4,7 @@ import { suitsDiet } from "./dietaryFit";
 import type { RecipeMatch } from "./ranking";
 import type { Recipe } from "./recipe";
 import { getFoodName } from "../catalog/food";
+import type { DietaryProfile } from "../profile/profile";
 import { normalizeText } from "../text/normalize";
 
 const MAX_QUICK_MINUTES = 20;
@@ -20,7 +21,16 @@ const CONDITION_NAMES = Object.keys(CONDITIONS) as Condition[];
 
 export type RecipeFilter = Condition | Course;
 
-export const RECIPE_FILTERS: readonly RecipeFilter[] = [...CONDITION_NAMES, ...COURSES];
+const IMPLIED_CONDITIONS: Partial<Record<DietaryProfile["diet"], Condition[]>> = {
+  vegetarian: ["vegetarian"],
+  vegan: ["vegetarian", "vegan"],
+};
+
+/** Leaves out the filters that every recipe allowed by `diet` passes. */
+export function listRecipeFilters(diet: DietaryProfile["diet"]): RecipeFilter[] {
+  const conditions = CONDITION_NAMES.filter((name) => !IMPLIED_CONDITIONS[diet]?.includes(name));
+  return [...conditions, ...COURSES];
+}
 
 export type RecipeSearch = { text: string; filters: RecipeFilter[] };
 

@@ -13,7 +13,7 @@ export const lists: Translation<typeof source> = {
   view: "Voir",
   startShopping: "Faire les courses",
   continueShopping: "Reprendre les courses",
-  shopList: "Faire les courses : {{name}}",
+  shopList: "Y aller : {{name}}",
   shop: "Y aller",
   nothingListed: "Rien pour l’instant",
   itemCount_one: "{{count}} article",

@@ -131,6 +131,12 @@ describe("suggestListItems", () => {
     ]);
   });
 
+  it("puts a name that starts with the text before one that contains it", async () => {
+    const { listId } = await createTestList(session, [{ name: "Essuie-tout" }]);
+    const [firstSuggestion] = await suggestListItems(session.database, listId, "to", "fr");
+    expect(firstSuggestion?.name).toMatch(/^To/);
+  });
+
   it("puts the user's own items before the catalog's", async () => {
     const { listId } = await createTestList(session, [{ name: "Crème de mamie" }]);
     const suggestions = await suggestListItems(session.database, listId, "cre", "fr");

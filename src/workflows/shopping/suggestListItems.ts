@@ -22,7 +22,10 @@ function selectDistinctNames(references: readonly ProductReference[]): ProductRe
   return [...referencesByName.values()].slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** For an empty `typedName`, the recent items; else the user's own matches, then the catalog's. */
+/**
+ * For an empty `typedName`, the recent items. Otherwise the names that start with it, then those
+ * that contain it, each with the user's own before the catalog's.
+ */
 export async function suggestListItems(
   executor: Executor,
   listId: string,
@@ -34,5 +37,8 @@ export async function suggestListItems(
   }
   const ownItems = await searchListItemHistory(executor, typedName, MAX_SUGGESTION_COUNT);
   const foods = searchFoods(typedName, language, MAX_SUGGESTION_COUNT);
-  return selectDistinctNames([...ownItems, ...foods.map(({ name }) => ({ name, barcode: null }))]);
+  const matches = [...ownItems, ...foods.map(({ name }) => ({ name, barcode: null }))];
+  const prefix = normalizeText(typedName);
+  const prefixMatches = matches.filter(({ name }) => normalizeText(name).startsWith(prefix));
+  return selectDistinctNames([...prefixMatches, ...matches]);
 }

@@ -11,6 +11,7 @@ import { useTheme } from "@contexts/ThemeContext";
 import type { PriceRecord } from "@domain/prices/priceRecord";
 import type { PackSize } from "@domain/product/productFacts";
 import { useFormatters } from "@hooks/useFormatters";
+import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 import { usePriceFormatters } from "@hooks/usePriceFormatters";
 import { useToday } from "@hooks/useToday";
 
@@ -31,6 +32,7 @@ export function StorePriceRows({
 }: StorePriceRowsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const today = useToday();
   const { formatMoney, formatRelativeDay } = useFormatters();
   const { formatPricePerMeasure } = usePriceFormatters();
@@ -59,7 +61,12 @@ export function StorePriceRows({
               title={record.storeName}
               subtitle={details.filter(Boolean).join(" · ")}
               value={
-                <Row gap="sm" justify="flex-end" isWrapping style={{ flexShrink: 1, rowGap: 0 }}>
+                <Row
+                  gap="sm"
+                  justify={isCompact ? "flex-start" : "flex-end"}
+                  isWrapping
+                  style={{ flexShrink: 1, rowGap: 0 }}
+                >
                   {isLowest ? <Badge tone="primarySolid" label={t("prices.lowest")} /> : null}
                   <Text variant="section" isTabular>
                     {formatMoney(record.priceCents)}

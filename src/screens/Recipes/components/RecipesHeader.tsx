@@ -7,7 +7,8 @@ import { IconButton } from "@components/buttons/IconButton";
 import { SearchField } from "@components/forms/SearchField";
 import { TabHeader } from "@components/layout/TabHeader";
 import { SPACING } from "@constants/theme";
-import { RECIPE_FILTERS } from "@domain/recipes/filters";
+import { useProfile } from "@contexts/ProfileContext";
+import { listRecipeFilters } from "@domain/recipes/filters";
 import {
   clearRecipeFilters,
   setRecipeSearchText,
@@ -17,6 +18,7 @@ import { useAppDispatch, useAppSelector } from "@redux/store";
 
 export function RecipesHeader() {
   const { t } = useTranslation();
+  const { diet } = useProfile();
   const dispatch = useAppDispatch();
   const { filters, searchText } = useAppSelector((state) => state.recipeSearch);
   const isSearching = searchText !== null;
@@ -48,7 +50,7 @@ export function RecipesHeader() {
           isSelected={filters.length === 0}
           onPress={() => dispatch(clearRecipeFilters())}
         />
-        {RECIPE_FILTERS.map((filter) => (
+        {listRecipeFilters(diet).map((filter) => (
           <Chip
             key={filter}
             role="checkbox"

@@ -8,6 +8,9 @@ import { RecipeNote } from "@components/recipes/RecipeNote";
 import { SPACING } from "@constants/theme";
 import type { RecipeSuggestions } from "@workflows/recipes/suggestRecipes";
 
+/** At full size, the notes would push the first recipe off a small screen. */
+const MAX_NOTE_FONT_SCALE = 1.3;
+
 type SuggestionNoticesProps = {
   suggestions: RecipeSuggestions;
   /** A search or a filter is active. */
@@ -44,9 +47,19 @@ export function SuggestionNotices({ suggestions, isNarrowed, onRetry }: Suggesti
         />
       ) : null}
       {hiddenCount > 0 ? (
-        <RecipeNote icon="eye-off-outline" text={t("recipes.hidden", { count: hiddenCount })} />
+        <RecipeNote
+          icon="eye-off-outline"
+          text={t("recipes.hidden", { count: hiddenCount })}
+          maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}
+        />
       ) : null}
-      {isTranslated ? <RecipeNote icon="translate" text={t("recipes.machineTranslated")} /> : null}
+      {isTranslated ? (
+        <RecipeNote
+          icon="translate"
+          text={t("recipes.machineTranslated")}
+          maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}
+        />
+      ) : null}
     </Column>
   );
 }
