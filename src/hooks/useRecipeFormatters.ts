@@ -24,9 +24,9 @@ export function useRecipeFormatters() {
   const { formatQuantity } = useFormatters();
 
   return {
-    /** The names as they are written within a sentence. */
+    /** The distinct names, as they are written within a sentence. */
     listFoodNames: (foodIds: readonly FoodId[]) =>
-      foodIds.map((foodId) => {
+      [...new Set(foodIds)].map((foodId) => {
         const name = getFoodName(foodId, language);
         if (language === "en" && ENGLISH_PROPER_NOUNS.test(name)) return name;
         return name.charAt(0).toLowerCase() + name.slice(1);

@@ -37,6 +37,11 @@ describe("ingredients", () => {
     expect(screen.getAllByText("Missing")).toHaveLength(2);
   });
 
+  it("name the item that replaces them", async () => {
+    await openRecipe(OMELETTE, { seed: (session) => addFood(session, "chard") });
+    expect(await screen.findByText("“Swiss chard” will do")).toBeOnTheScreen();
+  });
+
   it("scale with the servings", async () => {
     const app = await openRecipe(OMELETTE);
     await pressButton(app, "Increase: Servings");

@@ -148,6 +148,16 @@ describe("scanning in shopping mode", () => {
     expect(await screen.findByText(/Found in: .*wheat/i)).toBeOnTheScreen();
   });
 
+  it("removes a product that it added in one tap", async () => {
+    const app = await renderList("Shopping", ITEMS);
+    await pressButton(app, "Scan to tick or add");
+    await app.scanBarcode(SAMPLE_BARCODES.wheatBread);
+    await findRow(/bread/, true);
+    await pressButton(app, "Remove from list");
+
+    expect(await screen.findByText(new RegExp(`^0 of ${ITEMS.length}`))).toBeOnTheScreen();
+  });
+
   it("warns of a recall before the product is bought", async () => {
     const app = await renderList("Shopping", ITEMS, {
       seed: (session) => {

@@ -74,6 +74,11 @@ function listServedIngredientIds(foodId: FoodId): FoodId[] {
   return [...getFoodLineage(foodId), ...(SUBSTITUTIONS[foodId] ?? [])];
 }
 
+/** The food of `item` if it only replaces `ingredientId`, or `null` if it is one of its kinds. */
+export function findSubstituteId({ foodId }: IngredientItem, ingredientId: FoodId): FoodId | null {
+  return foodId && !getFoodLineage(foodId).includes(ingredientId) ? foodId : null;
+}
+
 /** The foods that can serve as at least one of `ingredients`. */
 export function listMatchingFoodIds(ingredients: readonly Ingredient[]): FoodId[] {
   const ingredientIds = new Set(ingredients.map(({ foodId }) => foodId));

@@ -1,12 +1,13 @@
 import type { FoodId } from "@data/catalog/foods";
 
-import type { StockIndex } from "./ingredientStock";
+import { findSubstituteId, type StockIndex } from "./ingredientStock";
 import type { Recipe } from "./recipe";
 import { getFood } from "../catalog/food";
 
 /** A recipe against the stock. Staples are in none of the lists. */
 export type RecipeMatch = {
   recipe: Recipe;
+  /** One per ingredient in stock: its food, or the stocked food that replaces it. */
   usedIds: FoodId[];
   /** The subset of `usedIds` that has a `soon` or `expired` item. */
   useFirstIds: FoodId[];
@@ -24,10 +25,15 @@ export function matchRecipe(recipe: Recipe, stockIndex: StockIndex): RecipeMatch
   for (const { foodId } of recipe.ingredients) {
     if (getFood(foodId).isStaple) continue;
     // Items are in order of due date, so the first is the most urgent.
-    const state = stockIndex.get(foodId)?.usableItems[0]?.state;
-    (state ? usedIds : missingIds).push(foodId);
-    if (state === "soon" || state === "expired") useFirstIds.push(foodId);
-    if (state === "expired") checkFirstIds.push(foodId);
+    const usable = stockIndex.get(foodId)?.usableItems[0];
+    if (!usable) {
+      missingIds.push(foodId);
+      continue;
+    }
+    const usedId = findSubstituteId(usable.item, foodId) ?? foodId;
+    usedIds.push(usedId);
+    if (usable.state !== "fresh") useFirstIds.push(usedId);
+    if (usable.state === "expired") checkFirstIds.push(usedId);
   }
   const score = 2 * useFirstIds.length + usedIds.length - missingIds.length;
   return { recipe, usedIds, useFirstIds, checkFirstIds, missingIds, score };

@@ -87,6 +87,7 @@ export const recipes = {
     checkFirst: "Check it first",
     missing: "Missing",
     checkLabel: "Check the label",
+    substitute: "“{{name}}” will do",
     recalled: "Don’t use “{{name}}”: it matches a recall",
     past_use_by: "Don’t use “{{name}}”: it is past its use-by date",
     profile: "“{{name}}” may not suit your allergens and diet",

@@ -92,6 +92,7 @@ export const recipes: Translation<typeof source> = {
     checkFirst: "À vérifier d’abord",
     missing: "Manquant",
     checkLabel: "Vérifiez l’étiquette",
+    substitute: "Vous pouvez utiliser « {{name}} »",
     recalled: "N’utilisez pas « {{name}} » : un rappel correspond",
     past_use_by: "N’utilisez pas « {{name}} » : sa DLC est dépassée",
     profile: "« {{name}} » pourrait ne pas convenir à vos allergènes ou à votre régime",

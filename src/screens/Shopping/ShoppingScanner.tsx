@@ -11,7 +11,7 @@ import { BarcodeViewfinder } from "@components/scanner/BarcodeViewfinder";
 import { RADII, SPACING } from "@constants/theme";
 import { useTheme } from "@contexts/ThemeContext";
 import type { ListContent } from "@domain/shopping/listEntry";
-import { useScanListItemMutation } from "@hooks/listItems";
+import { useDeleteListItemMutation, useScanListItemMutation } from "@hooks/listItems";
 import { useHardwareBack } from "@hooks/useHardwareBack";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
@@ -34,6 +34,7 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
   const [barHeight, setBarHeight] = useState(0);
   useSnackbarOffset(hasTotals ? barHeight : insets.bottom);
   const scan = useScanListItemMutation(content.list.id);
+  const { mutate: deleteItem } = useDeleteListItemMutation();
   const entry = content.entries.find(({ id }) => id === scan.data?.itemId);
   const pricedEntry = isEditingPrice ? entry : undefined;
   useHardwareBack(pricedEntry ? () => setIsEditingPrice(false) : onClose);
@@ -70,6 +71,7 @@ export function ShoppingScanner({ content, onClose }: ShoppingScannerProps) {
             action={scan.data?.action}
             entry={entry}
             onEditPrice={() => setIsEditingPrice(true)}
+            onRemove={(addedEntry) => deleteItem(addedEntry, { onSuccess: scan.reset })}
           />
         </ScrollView>
       )}

@@ -88,7 +88,7 @@ export const PLANT_PROTEIN_DISHES: RecipeDefinition[] = [
       fr: "Tortilla à la farine de pois chiche",
       es: "Tortilla de patatas sin huevo",
     },
-    illustration: "potato",
+    illustration: "pie",
     servings: 4,
     scalesByBatch: true,
     minutes: 55,
@@ -125,7 +125,7 @@ export const PLANT_PROTEIN_DISHES: RecipeDefinition[] = [
       fr: "Seitan sauté aux oignons et aux poivrons",
       es: "Seitán encebollado con pimientos",
     },
-    illustration: "casserole",
+    illustration: "stew",
     servings: 2,
     minutes: 30,
     ingredients: [

@@ -8,7 +8,7 @@ import { Text } from "@components/typography/Text";
 import { useProfile } from "@contexts/ProfileContext";
 import { getFood } from "@domain/catalog/food";
 import { needsLabelCheck } from "@domain/recipes/dietaryFit";
-import type { IngredientStock } from "@domain/recipes/ingredientStock";
+import { findSubstituteId, type IngredientStock } from "@domain/recipes/ingredientStock";
 import type { Ingredient } from "@domain/recipes/recipe";
 import type { StockItem } from "@domain/stock/stockItem";
 import { useRecipeFormatters } from "@hooks/useRecipeFormatters";
@@ -34,7 +34,8 @@ export function IngredientRow({ ingredient, stock, onShowItems }: IngredientRowP
   const { names, isStaple } = getFood(foodId);
   const { usableItems = [], excludedItems = [] } = stock ?? {};
   const items = [...usableItems, ...excludedItems].map(({ item }) => item);
-  const { key, tone, icon } = MARKS[usableItems[0]?.state ?? "missing"];
+  const [firstUsable] = usableItems;
+  const { key, tone, icon } = MARKS[firstUsable?.state ?? "missing"];
 
   return (
     <ListRow
@@ -47,6 +48,11 @@ export function IngredientRow({ ingredient, stock, onShowItems }: IngredientRowP
       accessibilityHint={items.length > 0 ? t("recipes.mapping.hint") : undefined}
       onPress={items.length > 0 ? () => onShowItems(items) : undefined}
     >
+      {firstUsable && findSubstituteId(firstUsable.item, foodId) ? (
+        <Text variant="secondary" color="textSecondary">
+          {t("recipes.ingredient.substitute", { name: firstUsable.item.name })}
+        </Text>
+      ) : null}
       {needsLabelCheck(foodId, profile) ? (
         <Row>
           <Badge tone="warning" icon="text-search" label={t("recipes.ingredient.checkLabel")} />

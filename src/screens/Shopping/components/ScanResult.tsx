@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@components/buttons/Button";
 import { Column } from "@components/layout/Flex";
 import { RowGroup } from "@components/layout/RowGroup";
 import { ProductRecallNotice } from "@components/recalls/ProductRecallNotice";
@@ -19,9 +20,11 @@ type ScanResultProps = {
   action?: ScanOutcome["action"];
   entry?: ListEntry;
   onEditPrice: () => void;
+  /** Offered for a product that the scan added, which may have been scanned only to check it. */
+  onRemove: (entry: ListEntry) => void;
 };
 
-export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultProps) {
+export function ScanResult({ barcode, action, entry, onEditPrice, onRemove }: ScanResultProps) {
   const { t } = useTranslation();
   const profile = useProfile();
 
@@ -56,6 +59,14 @@ export function ScanResult({ barcode, action, entry, onEditPrice }: ScanResultPr
         <RowGroup>
           <ShoppingRow entry={entry} onEditPrice={onEditPrice} />
         </RowGroup>
+      ) : null}
+      {entry && action === "added" ? (
+        <Button
+          variant="dangerPlain"
+          size="small"
+          label={t("lists.item.removeFromList")}
+          onPress={() => onRemove(entry)}
+        />
       ) : null}
     </>
   );

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useController, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -26,9 +27,14 @@ export function TripReviewForm(subject: TripReviewSubject) {
   const stockItemIds = useController({ control, name: "stockItemIds" }).field;
 
   const hasPrices = prices.some(({ text }) => text.trim() !== "");
+  // The store comes first, unless appearing there would move the price that is being typed.
+  const [hadPricesAtFirst] = useState(hasPrices);
   const stockedCount = addsToStock.value ? stockItemIds.value.length : 0;
   const submitReview = handleSubmit((review) => finishTrip({ ...review, listId: list.id }));
 
+  const storeField = (
+    <StoreField value={storeName} error={errors.storeName?.message} onChange={selectStore} />
+  );
   const footer = (
     <>
       {/* The field in error can be scrolled out of view on a long trip. */}
@@ -59,21 +65,24 @@ export function TripReviewForm(subject: TripReviewSubject) {
           value={recordsPrices.value}
           onChange={recordsPrices.onChange}
         />
-        {entries.map((entry, index) =>
-          recordsPrices.value ? (
-            <ReviewedPriceRow
-              key={entry.id}
-              control={control}
-              index={index}
-              entry={entry}
-              hasStore={storeName.trim() !== ""}
-              onTyped={() => markPriceTyped(index)}
-            />
-          ) : null,
-        )}
       </RowGroup>
-      {recordsPrices.value && hasPrices ? (
-        <StoreField value={storeName} error={errors.storeName?.message} onChange={selectStore} />
+      {recordsPrices.value ? (
+        <>
+          {hadPricesAtFirst ? storeField : null}
+          <RowGroup>
+            {entries.map((entry, index) => (
+              <ReviewedPriceRow
+                key={entry.id}
+                control={control}
+                index={index}
+                entry={entry}
+                hasStore={storeName.trim() !== ""}
+                onTyped={() => markPriceTyped(index)}
+              />
+            ))}
+          </RowGroup>
+          {hasPrices && !hadPricesAtFirst ? storeField : null}
+        </>
       ) : null}
       <RowGroup>
         <SwitchRow
