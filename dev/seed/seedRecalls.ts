@@ -46,9 +46,14 @@ export async function seedRecallMatches(session: Session): Promise<void> {
   if (sesameMatch) await saveMatchAnswer(session.database, sesameMatch, "not_my_lot");
 }
 
-/** The sample feed, and two items that it does not recall, one of which cannot be checked. */
-export async function seedUnrecalledStock(session: Session): Promise<void> {
+/** Two items that the sample feed does not recall, one of which cannot be checked. */
+export async function seedUnrecalledItems(session: Session): Promise<void> {
   await addItem(session, "Butter", { brand: "Laiterie du Vallon" });
   await addItem(session, "Carrots", {});
+}
+
+/** Those two items and the sample feed. */
+export async function seedUnrecalledStock(session: Session): Promise<void> {
+  await seedUnrecalledItems(session);
   await syncRecalls(session);
 }

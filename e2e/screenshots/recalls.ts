@@ -82,8 +82,12 @@ export const scenarios: Scenarios = {
   },
   async backfill(app, capture) {
     await app.evaluate(({ services }, month) => services.http.holdRequests(month), BACKFILL_MONTH);
+    await app.seed("seedUnrecalledItems");
     await app.openTab("Recalls");
     await capture("backfill");
+    await app.navigate("StockCheck");
+    await capture("stock check during the backfill");
+    await app.openTab("Recalls");
     await app.setDevSettings({ isOffline: true });
     await capture("backfill, paused");
   },

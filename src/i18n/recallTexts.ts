@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { CalendarDate } from "@domain/date/calendarDate";
 import type { RecallLot } from "@domain/recalls/recall";
-import { getMatchSection, type MatchSection, type StockMatch } from "@domain/recalls/recallMatch";
+import { getMatchSection, type StockMatch } from "@domain/recalls/recallMatch";
 import { formatLotText } from "@domain/recalls/recallText";
 
 import { capitalizeText, type Formatters } from "./formatters";
@@ -11,25 +11,33 @@ const ALERT_SECTIONS = ["barcode", "possible", "consumed"] as const;
 const MAX_NAME_COUNT = 2;
 const ALL_LOTS = /^tous (?:les )?lots\.?$/;
 
+/** "Brie, Comté and 3 more". */
+export function describeNames(t: TFunction, names: readonly string[]): string {
+  const shownNames = names.slice(0, MAX_NAME_COUNT).join(", ");
+  const hiddenCount = names.length - MAX_NAME_COUNT;
+  return hiddenCount > 0
+    ? t("recalls.alert.moreNames", { names: shownNames, count: hiddenCount })
+    : shownNames;
+}
+
+function listItemNames(matches: readonly StockMatch[]): string[] {
+  return [...new Set(matches.map(({ item }) => item.name))];
+}
+
 /**
  * The text of Home's card and of the notification, for `matches` that need an answer. It names the
- * items of the most urgent kind, and counts the others.
+ * items of the most urgent kind, and counts the others apart.
  */
 export function describeMatches(t: TFunction, matches: readonly StockMatch[]) {
-  const listNames = (section: MatchSection) =>
-    matches.filter((match) => getMatchSection(match) === section).map(({ item }) => item.name);
-  const section = ALERT_SECTIONS.find((candidate) => listNames(candidate).length > 0) ?? "barcode";
-  const sectionNames = [...new Set(listNames(section))];
-  const shownNames = sectionNames.slice(0, MAX_NAME_COUNT);
-  const hiddenCount = new Set(matches.map(({ item }) => item.name)).size - shownNames.length;
-  const names =
-    hiddenCount > 0
-      ? t("recalls.alert.moreNames", { names: shownNames.join(", "), count: hiddenCount })
-      : shownNames.join(", ");
+  const sections = matches.map(getMatchSection);
+  const section = ALERT_SECTIONS.find((candidate) => sections.includes(candidate)) ?? "barcode";
+  const names = listItemNames(matches.filter((match) => getMatchSection(match) === section));
+  const otherCount = listItemNames(matches).length - names.length;
   const bodyKey = section === "consumed" ? "recalls.alert.readAdvice" : "recalls.alert.checkLot";
+  const body = t(bodyKey, { names: describeNames(t, names) });
   return {
-    title: t(`recalls.alert.${section}`, { count: sectionNames.length }),
-    body: t(bodyKey, { names }),
+    title: t(`recalls.alert.${section}`, { count: names.length }),
+    body: otherCount > 0 ? `${body}\n${t("recalls.alert.others", { count: otherCount })}` : body,
   };
 }
 
@@ -42,9 +50,8 @@ export function formatRecallDate(formatters: Formatters, date: CalendarDate): st
 export function describeLotText(t: TFunction, lotText: string): string {
   if (ALL_LOTS.test(lotText)) return t("recalls.lot.all");
   const text = formatLotText(lotText);
-  return /^\S*\d\S*$/.test(lotText) && !lotText.startsWith("lot")
-    ? t("recalls.match.lot", { lot: text })
-    : text;
+  const isLotNumber = lotText.split(" ").every((word) => /\d/.test(word));
+  return isLotNumber && !lotText.startsWith("lot") ? t("recalls.match.lot", { lot: text }) : text;
 }
 
 /** "Use by 3 Mar 2027 to 9 Mar 2027", or `null` for an undated lot. */

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { needsAnswer } from "@domain/recalls/recallMatch";
 import {
   buildBarcodeRecord,
   buildRecord,
+  checkStock,
   DAY_MS,
   RECALLED_BARCODE,
   syncFeed,
@@ -31,7 +33,7 @@ async function openFeed(options: RenderAppOptions = { seed: syncRecalls }) {
 
 async function openStockCheck(options: RenderAppOptions) {
   const app = await renderApp(options);
-  app.navigate("StockCheck");
+  await app.navigate("StockCheck");
   return app;
 }
 
@@ -155,6 +157,17 @@ describe("Check my stock", () => {
     expect(await screen.findByText("Your lot is in the notice")).toBeOnTheScreen();
   });
 
+  it("answers one match when a double tap lands on the next one", async () => {
+    const app = await openStockCheck({ seed: seedRecallMatches });
+    const findButtons = () => screen.findAllByRole("button", { name: "Not my lot" });
+    const initialCount = (await findButtons()).length;
+    await app.user.press((await findButtons())[0]!);
+    await screen.findByRole("button", { name: "Undo" });
+    await app.user.press((await findButtons())[0]!);
+    const { matches } = await checkStock(app.session);
+    expect(matches.filter(needsAnswer)).toHaveLength(initialCount - 1);
+  });
+
   it("lists each kind of match", async () => {
     await openStockCheck({ seed: seedRecallMatches });
     for (const label of [
@@ -211,7 +224,7 @@ describe("elsewhere", () => {
         session.services.providers.rappelConso.publishFixedRecall();
       },
     });
-    app.navigate("Product", { barcode: SAMPLE_BARCODES.goatCheese });
+    await app.navigate("Product", { barcode: SAMPLE_BARCODES.goatCheese });
     expect(await screen.findByText("This product is recalled")).toBeOnTheScreen();
   });
 });

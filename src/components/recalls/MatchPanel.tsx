@@ -11,6 +11,7 @@ import { useToday } from "@hooks/useToday";
 
 import { LotComparison } from "./LotComparison";
 import { MatchBadge } from "./MatchBadge";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 import { Button } from "../buttons/Button";
 import { ButtonRow } from "../buttons/ButtonRow";
 import { Badge } from "../feedback/Badge";
@@ -67,27 +68,28 @@ function AnswerButtons({ match }: { match: StockMatch }) {
   const { t } = useTranslation();
   const { mutate: answerMatch } = useAnswerMatchMutation();
   const { mutate: disposeItem } = useDisposeMatchedItemMutation();
+  const runOnce = useDoubleTapGuard();
   return (
     <ButtonRow>
       <Button
         size="small"
         variant="neutral"
         label={t("recalls.match.notMyLot")}
-        onPress={() => answerMatch({ match, answer: "not_my_lot" })}
+        onPress={() => runOnce(() => answerMatch({ match, answer: "not_my_lot" }))}
       />
       {match.item.consumedDate === null ? (
         <Button
           size="small"
           variant="dangerSecondary"
           label={t("recalls.match.dispose")}
-          onPress={() => disposeItem(match.item.id)}
+          onPress={() => runOnce(() => disposeItem(match.item.id))}
         />
       ) : (
         <Button
           size="small"
           variant="secondary"
           label={t("recalls.match.acknowledge")}
-          onPress={() => answerMatch({ match, answer: "acknowledged" })}
+          onPress={() => runOnce(() => answerMatch({ match, answer: "acknowledged" }))}
         />
       )}
     </ButtonRow>

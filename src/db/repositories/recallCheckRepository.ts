@@ -54,15 +54,22 @@ export function listItemsToCheck(
   );
 }
 
-/** Counts the active items, and those of them that no recall can be compared with. */
+/** Counts the active items, and names those that have no match and nothing to be compared by. */
 export async function getStockCoverage(executor: Executor): Promise<StockCoverage> {
   const items = await selectRows(
     executor,
-    z.object({ barcode: z.string().nullable(), brand: z.string().nullable() }),
-    "SELECT barcode, brand FROM stock_items WHERE status = 'active'",
+    z.object({
+      barcode: z.string().nullable(),
+      brand: z.string().nullable(),
+      unmatched_name: z.string().nullable(),
+    }),
+    `SELECT barcode, brand,
+       iif(id IN (SELECT item_id FROM recall_matches), NULL, name) AS unmatched_name
+     FROM stock_items WHERE status = 'active'`,
   );
+  const uncheckedItems = items.filter((item) => !canCheckSubject(item));
   return {
     itemCount: items.length,
-    uncheckedCount: items.filter((item) => !canCheckSubject(item)).length,
+    uncheckedNames: uncheckedItems.flatMap((item) => item.unmatched_name ?? []),
   };
 }

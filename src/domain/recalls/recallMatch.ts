@@ -48,7 +48,7 @@ export type StockMatch = ProductRecall & {
   answer: MatchAnswer | null;
 };
 
-export type StockCoverage = { itemCount: number; uncheckedCount: number };
+export type StockCoverage = { itemCount: number; uncheckedNames: string[] };
 
 /** The sections of "Check my stock", most urgent first. */
 const MATCH_SECTIONS = ["barcode", "possible", "consumed", "earlier", "answered"] as const;
@@ -120,15 +120,26 @@ export function hasWiderCoverage(
   return listCoverageKeys(match).some((key) => !previousKeys.includes(key));
 }
 
+/** Whether consecutive words of `lotText` spell `compactLot`: "26 341" holds "26341". */
+function containsLot(lotText: string, compactLot: string): boolean {
+  const words = splitWords(lotText);
+  return words.some((_word, start) => {
+    let spelling = "";
+    for (const word of words.slice(start)) {
+      spelling += word;
+      if (spelling.length >= compactLot.length) break;
+    }
+    return spelling === compactLot;
+  });
+}
+
 /**
  * Whether the notice lists the item's own lot or date. `null` proves nothing: lot text is free
  * text, such as "all lots starting with 11".
  */
 export function findListedDetail({ item, lots }: StockMatch): "lot" | "date" | null {
-  const ownLot = splitWords(item.lot ?? "").join(" ");
-  const isOwnLot = ({ lotText }: RecallLot) =>
-    ` ${splitWords(lotText ?? "").join(" ")} `.includes(` ${ownLot} `);
-  if (ownLot !== "" && lots.some(isOwnLot)) return "lot";
+  const ownLot = splitWords(item.lot ?? "").join("");
+  if (ownLot !== "" && lots.some(({ lotText }) => containsLot(lotText ?? "", ownLot))) return "lot";
   const ownDate = item.isDateEstimated ? null : item.expiryDate;
   return ownDate !== null && lots.some((lot) => isDateInLot(ownDate, lot)) ? "date" : null;
 }

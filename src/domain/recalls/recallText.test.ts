@@ -11,6 +11,10 @@ describe("formatRecallText", () => {
     expect(formatRecallText("présence de e. coli")).toBe("Présence de e. coli");
   });
 
+  it("does not read the start of an accented word as a unit", () => {
+    expect(formatRecallText("6 grès de 1l")).toBe("6 grès de 1\u00a0L");
+  });
+
   it("turns the provider's separators into lines", () => {
     expect(formatRecallText("• brie¤¤•\tcomté|tomme")).toBe("Brie\nComté\nTomme");
   });

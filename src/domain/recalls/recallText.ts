@@ -8,7 +8,8 @@ const TRAILING_PUNCTUATION = /[\s.,;:/-]+$/;
 const WORD = /[\p{L}\p{N}]+/gu;
 /** A letter that starts the text or a sentence. Short words before a full stop are abbreviations. */
 const SENTENCE_START = /(^[«"(\s]*|(?:[^\s.]{4}\.|[!?]) )(\p{L})/gu;
-const GLUED_UNIT = /(\d) ?(kg|gr|g|mg|cl|ml|cm|mm)\b/g;
+const GLUED_UNIT = /(\d) ?(kg|gr|g|mg|l|cl|ml|cm|mm)(?![\p{L}\p{N}'’])/gu;
+const UNIT_SYMBOLS: Partial<Record<string, string>> = { gr: "g", l: "L" };
 
 /** "c4" or "ds3", but not the pack count "x6". */
 const MODEL_CODE = /^(?!x\d)[a-z]{1,3}\d/;
@@ -46,7 +47,7 @@ function splitLines(text: string): string[] {
 function formatSentences(line: string): string {
   return line
     .replace(GLUED_UNIT, (_match, digit: string, unit: string) =>
-      [digit, unit === "gr" ? "g" : unit].join("\u00a0"),
+      [digit, UNIT_SYMBOLS[unit] ?? unit].join("\u00a0"),
     )
     .replace(WORD, formatWord)
     .replace(/(«) | ([»:;!?])/g, "$1\u00a0$2")

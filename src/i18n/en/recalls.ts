@@ -34,7 +34,7 @@ export const recalls = {
     downloading: "Downloading recalls",
     paused: "Download unfinished",
     backfill: "Recalls before {{date}} haven’t been checked yet.",
-    firstSync: "Nothing can be checked until the first recalls arrive.",
+    firstSync: "Checks are incomplete until the recalls have arrived.",
     staleTitle: "Recalls are out of date",
     stale: "The list is over 48 hours old, so newer recalls may be missing.",
     failedTitle: "Recalls couldn’t be updated",
@@ -66,6 +66,8 @@ export const recalls = {
     checkLot: "{{names}} · check the lot",
     readAdvice: "{{names}} · read the health advice",
     moreNames: "{{names}} and {{count}} more",
+    others_one: "{{count}} other product to check",
+    others_other: "{{count}} other products to check",
   },
   staleNotification: {
     title: "Recalls not checked for a week",
@@ -121,7 +123,7 @@ export const recalls = {
     checked_other: "{{count}} items checked",
     unchecked_one: "{{count}} item couldn’t be checked",
     unchecked_other: "{{count}} items couldn’t be checked",
-    uncheckedHint: "A barcode or a brand is needed. You can add one in Stock.",
+    uncheckedHint: "{{names}} · add a barcode or a brand in Stock",
     sections: {
       barcode: "Recalled",
       possible: "Possible matches",

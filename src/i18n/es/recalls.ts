@@ -39,7 +39,7 @@ export const recalls: Translation<typeof source> = {
     downloading: "Descargando avisos",
     paused: "Descarga incompleta",
     backfill: "Los avisos anteriores al {{date}} aún no se han revisado.",
-    firstSync: "No se puede revisar nada hasta que lleguen los primeros avisos.",
+    firstSync: "La revisión está incompleta hasta que lleguen los avisos.",
     staleTitle: "Los avisos están desactualizados",
     stale: "La lista tiene más de 48 horas y pueden faltar avisos recientes.",
     failedTitle: "No se han podido actualizar los avisos",
@@ -71,6 +71,8 @@ export const recalls: Translation<typeof source> = {
     checkLot: "{{names}} · comprueba el lote",
     readAdvice: "{{names}} · lee los consejos de salud",
     moreNames: "{{names}} y {{count}} más",
+    others_one: "{{count}} producto más por revisar",
+    others_other: "{{count}} productos más por revisar",
   },
   staleNotification: {
     title: "Una semana sin revisar las retiradas",
@@ -126,8 +128,7 @@ export const recalls: Translation<typeof source> = {
     checked_other: "{{count}} productos revisados",
     unchecked_one: "{{count}} producto no se ha podido revisar",
     unchecked_other: "{{count}} productos no se han podido revisar",
-    uncheckedHint:
-      "Hace falta un código de barras o una marca. Puedes añadirlos al editar el producto.",
+    uncheckedHint: "{{names}} · añade un código de barras o una marca en el inventario",
     sections: {
       barcode: "Retirados",
       possible: "Posibles coincidencias",

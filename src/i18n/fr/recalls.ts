@@ -38,7 +38,7 @@ export const recalls: Translation<typeof source> = {
     downloading: "Téléchargement des rappels",
     paused: "Téléchargement inachevé",
     backfill: "Les rappels antérieurs au {{date}} ne sont pas encore vérifiés.",
-    firstSync: "Rien ne peut être vérifié avant l’arrivée des premiers rappels.",
+    firstSync: "La vérification reste incomplète tant que les rappels ne sont pas arrivés.",
     staleTitle: "Les rappels ne sont pas à jour",
     stale: "La liste a plus de 48 heures : des rappels récents peuvent manquer.",
     failedTitle: "Mise à jour impossible",
@@ -70,6 +70,8 @@ export const recalls: Translation<typeof source> = {
     checkLot: "{{names}} · vérifiez le lot",
     readAdvice: "{{names}} · lisez les conseils de santé",
     moreNames: "{{names}} et {{count}} de plus",
+    others_one: "{{count}} autre produit à vérifier",
+    others_other: "{{count}} autres produits à vérifier",
   },
   staleNotification: {
     title: "Rappels non vérifiés depuis une semaine",
@@ -125,7 +127,7 @@ export const recalls: Translation<typeof source> = {
     checked_other: "{{count}} articles vérifiés",
     unchecked_one: "{{count}} article n’a pas pu être vérifié",
     unchecked_other: "{{count}} articles n’ont pas pu être vérifiés",
-    uncheckedHint: "Il faut un code-barres ou une marque. Vous pouvez l’ajouter dans le stock.",
+    uncheckedHint: "{{names}} · ajoutez un code-barres ou une marque dans le stock",
     sections: {
       barcode: "Rappelés",
       possible: "Correspondances possibles",

@@ -59,12 +59,12 @@ export function RecallDetailContent({ recall }: { recall: StoredRecall }) {
       ))}
       <GuidanceCard notice={recall.notice} />
       <RiskCard recall={recall} />
+      <LotsCard recall={recall} />
       {recall.notice.healthAdvice ? (
         <DetailCard title={t("recalls.detail.healthAdvice")} hasFrenchText>
           <FrenchText text={recall.notice.healthAdvice} />
         </DetailCard>
       ) : null}
-      <LotsCard recall={recall} />
       <ProductCard recall={recall} />
       <SourceCredit />
     </ScrollContent>

@@ -13,7 +13,7 @@ import { CoverageSummary } from "./components/CoverageSummary";
 export function StockCheckNoMatch({ check }: { check: StockCheck }) {
   const { t } = useTranslation();
   const status = useFeedStatus(check.syncState);
-  const hasCheckedItem = status !== "missing" && check.uncheckedCount < check.itemCount;
+  const hasCheckedItem = status !== "missing" && check.uncheckedNames.length < check.itemCount;
   return (
     <ScrollContent>
       <EmptyState
