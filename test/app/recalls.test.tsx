@@ -33,7 +33,7 @@ async function openFeed(options: RenderAppOptions = { seed: syncRecalls }) {
 
 async function openStockCheck(options: RenderAppOptions) {
   const app = await renderApp(options);
-  await app.navigate("StockCheck");
+  app.navigate("StockCheck");
   return app;
 }
 
@@ -224,7 +224,7 @@ describe("elsewhere", () => {
         session.services.providers.rappelConso.publishFixedRecall();
       },
     });
-    await app.navigate("Product", { barcode: SAMPLE_BARCODES.goatCheese });
+    app.navigate("Product", { barcode: SAMPLE_BARCODES.goatCheese });
     expect(await screen.findByText("This product is recalled")).toBeOnTheScreen();
   });
 });
