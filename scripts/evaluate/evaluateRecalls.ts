@@ -3,6 +3,7 @@ import { z } from "zod";
 import { productRecordSchema } from "@api/validators/productRecord";
 import { recallRecordSchema } from "@api/validators/recallRecord";
 import { normalizeBarcode } from "@domain/barcode/barcode";
+import { listProviderCodes } from "@domain/barcode/upcE";
 import { buildKeyedRecall, buildKeyedSubject } from "@domain/recalls/recallCriteria";
 import { matchSubjects } from "@domain/recalls/recallMatcher";
 
@@ -11,7 +12,10 @@ const codeSchema = z.object({ code: z.coerce.string() });
 export function evaluateRecalls(records: unknown[]): unknown[] {
   return records.map((record) => {
     const recall = recallRecordSchema.safeParse(record).data;
-    return recall ? { id: recall.id, category: recall.category, barcodes: recall.barcodes } : null;
+    if (!recall) return null;
+    // A barcode with an 8-digit form is stored expanded, and both forms match it.
+    const barcodes = recall.barcodes.flatMap(listProviderCodes);
+    return { id: recall.id, category: recall.category, barcodes };
   });
 }
 

@@ -1,6 +1,7 @@
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
 import {
   buildBarcodeRecord,
+  buildLotBlock,
   buildRecord,
   RECALLED_BARCODE,
   syncFeed,
@@ -38,6 +39,12 @@ it("filters by category", async () => {
 
 it("combines a search with a category", async () => {
   expect(await listIds({ category: "food", searchText: "cre" })).toEqual(["cream"]);
+});
+
+it("finds an in-store code, which is listed but is no barcode", async () => {
+  const lots = [buildLotBlock("2451230012349", "a1")];
+  await syncFeed(session, [buildRecord("brie", 0, { identification_produits: lots })]);
+  expect(await listIds({ searchText: "2451230012349" })).toEqual(["brie"]);
 });
 
 it("finds a word that hundreds of recalls have, newest first", async () => {

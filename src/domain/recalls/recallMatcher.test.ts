@@ -8,6 +8,7 @@ import {
 import { buildKeyedRecall, buildKeyedSubject } from "./recallCriteria";
 import type { RecallSubject } from "./recallMatch";
 import { matchSubjects, selectConcernedLots } from "./recallMatcher";
+import { normalizeBarcode } from "../barcode/barcode";
 
 type RecallFields = { title?: string; brand?: string; code?: string; description?: string };
 
@@ -28,6 +29,11 @@ describe("by code", () => {
     expect(findMatchKind({ barcode: RECALLED_BARCODE }, { code: RECALLED_BARCODE })).toBe(
       "barcode",
     );
+  });
+
+  it("matches a scanned UPC-E that the notice pads to 13 digits", () => {
+    const subject = { barcode: normalizeBarcode("04252614") };
+    expect(findMatchKind(subject, { code: "0000004252614" })).toBe("barcode");
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import type { Recall } from "./recall";
+import { listPrintedCodes, type Recall } from "./recall";
 import { foldText } from "../text/normalize";
 
 const SEARCH_WORD = /[\p{L}\p{N}]+|[%_]/gu;
@@ -11,8 +11,9 @@ function listDistinctWords(text: string): string[] {
 }
 
 /** A recall is a search result when each word of the query is a prefix of one of these words. */
-export function listRecallWords({ title, brand, barcodes }: Recall): string[] {
-  return listDistinctWords([title, brand, ...barcodes].join(" "));
+export function listRecallWords(recall: Recall): string[] {
+  const codes = [...listPrintedCodes(recall), ...recall.barcodes];
+  return listDistinctWords([recall.title, recall.brand, ...codes].join(" "));
 }
 
 export function listQueryWords(searchText: string): string[] {
