@@ -25,15 +25,15 @@ export function matchRecipe(recipe: Recipe, stockIndex: StockIndex): RecipeMatch
   for (const { foodId } of recipe.ingredients) {
     if (getFood(foodId).isStaple) continue;
     // Items are in order of due date, so the first is the most urgent.
-    const usable = stockIndex.get(foodId)?.usableItems[0];
-    if (!usable) {
+    const usableItem = stockIndex.get(foodId)?.usableItems[0];
+    if (!usableItem) {
       missingIds.push(foodId);
       continue;
     }
-    const usedId = findSubstituteId(usable.item, foodId) ?? foodId;
+    const usedId = findSubstituteId(usableItem.item, foodId) ?? foodId;
     usedIds.push(usedId);
-    if (usable.state !== "fresh") useFirstIds.push(usedId);
-    if (usable.state === "expired") checkFirstIds.push(usedId);
+    if (usableItem.state !== "fresh") useFirstIds.push(usedId);
+    if (usableItem.state === "expired") checkFirstIds.push(usedId);
   }
   const score = 2 * useFirstIds.length + usedIds.length - missingIds.length;
   return { recipe, usedIds, useFirstIds, checkFirstIds, missingIds, score };
