@@ -30,6 +30,9 @@ const PRUNE_BATCH_SIZE = 25;
 
 const getSyncState = defineSessionState(() => ({
   runningSync: null as Promise<RecallSyncResult> | null,
+  /** Whether `runningSync` has yet to finish the recent windows. */
+  isReadingRecentWindows: false,
+  nextSync: null as Promise<RecallSyncResult> | null,
 }));
 
 /** Runs the check in steps of its own, apart from the download before it and the one after it. */
@@ -100,6 +103,7 @@ async function updateFeed(session: Session, readsRecentWindows: boolean): Promis
   const today = toCalendarDate(session.services.clock.getNow());
   try {
     if (readsRecentWindows) await syncRecentWindows(session, today);
+    getSyncState(session).isReadingRecentWindows = false;
     await runBackfill(session, today);
     await pruneRecalls(session, today);
     return true;
@@ -128,11 +132,27 @@ async function runSync(session: Session, readsRecentWindows: boolean): Promise<R
   }
 }
 
-/** A call during a running sync joins it. */
+/** Starts one more sync when `runningSync` settles. Every caller until then shares it. */
+function queueNextSync(session: Session, runningSync: Promise<unknown>): Promise<RecallSyncResult> {
+  const state = getSyncState(session);
+  function startNextSync() {
+    state.nextSync = null;
+    return startSync(session, true);
+  }
+  state.nextSync ??= runningSync.then(startNextSync, startNextSync);
+  return state.nextSync;
+}
+
+/** A call joins a running sync, unless it needs the recent windows and that sync is past them. */
 function startSync(session: Session, readsRecentWindows: boolean): Promise<RecallSyncResult> {
   const state = getSyncState(session);
-  if (!state.runningSync && !session.services.network.isOnline()) return Promise.resolve("offline");
-  state.runningSync ??= runSync(session, readsRecentWindows).finally(() => {
+  if (state.runningSync) {
+    const canJoin = !readsRecentWindows || state.isReadingRecentWindows;
+    return canJoin ? state.runningSync : queueNextSync(session, state.runningSync);
+  }
+  if (!session.services.network.isOnline()) return Promise.resolve("offline");
+  state.isReadingRecentWindows = readsRecentWindows;
+  state.runningSync = runSync(session, readsRecentWindows).finally(() => {
     state.runningSync = null;
   });
   return state.runningSync;
