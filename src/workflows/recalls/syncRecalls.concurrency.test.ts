@@ -8,9 +8,7 @@ import {
   syncFeed,
 } from "@test/helpers/recallFixtures";
 
-import { syncRecalls } from "./syncRecalls";
-
-const BACKFILL_MONTH = "2026-03-";
+import { syncRecalls, syncRecallsIfDue } from "./syncRecalls";
 
 let session: TestSession;
 
@@ -18,12 +16,27 @@ function listConditions(): string[] {
   return listRecallRequests(session).map((url) => url.searchParams.get("where") ?? "");
 }
 
-describe("a sync requested during the backfill", () => {
+/** Each sync has one request without an upper bound. */
+function countSyncs(): number {
+  return listConditions().filter((condition) => !condition.includes("<")).length;
+}
+
+describe.each([
+  ["the recent windows", "2026-11-"],
+  ["the backfill", "2026-03-"],
+])("a sync requested during %s", (_phase, heldMonth) => {
   beforeEach(async () => {
     session = await createTestSession();
-    session.services.http.holdRequests(BACKFILL_MONTH);
+    session.services.http.holdRequests(heldMonth);
     void syncFeed(session, []);
-    while (!listConditions().at(-1)?.includes(BACKFILL_MONTH)) await setImmediate();
+    while (!listConditions().at(-1)?.includes(heldMonth)) await setImmediate();
+  });
+
+  it("adds no run if it is conditional", async () => {
+    const sync = syncRecallsIfDue(session);
+    session.services.http.releaseRequests();
+    await sync;
+    expect(countSyncs()).toBe(1);
   });
 
   it("stores a recall published since the running sync began", async () => {
@@ -37,6 +50,6 @@ describe("a sync requested during the backfill", () => {
     const syncs = [syncRecalls(session), syncRecalls(session)];
     session.services.http.releaseRequests();
     await Promise.all(syncs);
-    expect(listConditions().filter((condition) => !condition.includes("<"))).toHaveLength(2);
+    expect(countSyncs()).toBe(2);
   });
 });

@@ -30,8 +30,8 @@ const PRUNE_BATCH_SIZE = 25;
 
 const getSyncState = defineSessionState(() => ({
   runningSync: null as Promise<RecallSyncResult> | null,
-  /** Whether `runningSync` has yet to finish the recent windows. */
-  isReadingRecentWindows: false,
+  /** Whether `runningSync` has yet to request the newest window. */
+  isNewestWindowPending: false,
   nextSync: null as Promise<RecallSyncResult> | null,
 }));
 
@@ -50,6 +50,7 @@ async function syncRecentWindows(session: Session, today: CalendarDate): Promise
     ? getRetentionStartDate(today)
     : addCalendarDays(today, -FIRST_SYNC_UNSEEN_DAY_COUNT);
 
+  getSyncState(session).isNewestWindowPending = false;
   const replies: { window: SyncWindow; receivedIds: string[] }[] = [];
   for (const window of listRecentWindows(lastSyncedAt, today)) {
     const receivedIds = await storeRecallWindow(session, window, unseenStartDate);
@@ -103,7 +104,6 @@ async function updateFeed(session: Session, readsRecentWindows: boolean): Promis
   const today = toCalendarDate(session.services.clock.getNow());
   try {
     if (readsRecentWindows) await syncRecentWindows(session, today);
-    getSyncState(session).isReadingRecentWindows = false;
     await runBackfill(session, today);
     await pruneRecalls(session, today);
     return true;
@@ -143,15 +143,15 @@ function queueNextSync(session: Session, runningSync: Promise<unknown>): Promise
   return state.nextSync;
 }
 
-/** A call joins a running sync, unless it needs the recent windows and that sync is past them. */
+/** A call joins a running sync, unless it needs the newest window and that is already requested. */
 function startSync(session: Session, readsRecentWindows: boolean): Promise<RecallSyncResult> {
   const state = getSyncState(session);
   if (state.runningSync) {
-    const canJoin = !readsRecentWindows || state.isReadingRecentWindows;
+    const canJoin = !readsRecentWindows || state.isNewestWindowPending;
     return canJoin ? state.runningSync : queueNextSync(session, state.runningSync);
   }
   if (!session.services.network.isOnline()) return Promise.resolve("offline");
-  state.isReadingRecentWindows = readsRecentWindows;
+  state.isNewestWindowPending = readsRecentWindows;
   state.runningSync = runSync(session, readsRecentWindows).finally(() => {
     state.runningSync = null;
   });
@@ -165,6 +165,8 @@ export function syncRecalls(session: Session): Promise<RecallSyncResult> {
 
 /** Syncs if 6 hours have passed. Otherwise resumes an unfinished backfill or retries a failure. */
 export async function syncRecallsIfDue(session: Session): Promise<RecallSyncResult> {
+  // A running sync usually leaves nothing due, and its failure is not retried at once.
+  if ((await getSyncState(session).runningSync) === "failed") return "failed";
   const now = session.services.clock.getNow();
   const state = await getRecallSyncState(session.database);
   if (isSyncDue(state, now)) return startSync(session, true);
