@@ -33,6 +33,13 @@ export function useEditScanBatchEntryMutation() {
   );
 }
 
+/** Makes an entry a stock item of its own, instead of updating the one that it matched. */
+export function useSeparateScanBatchEntryMutation() {
+  return useSessionMutation(({ database }, entry: ScanBatchEntry) =>
+    saveScanBatchEntries(database, [{ ...entry, isSeparate: true }]),
+  );
+}
+
 /** Offers Undo in the snackbar. */
 export function useRemoveScanBatchEntriesMutation() {
   const { t } = useTranslation();

@@ -2,11 +2,12 @@ import { screen, waitFor, within } from "@testing-library/react-native";
 
 import { listActiveStockItems } from "@db/repositories/stockRepository";
 import { renderApp, type RenderAppOptions, type TestApp } from "@test/helpers/renderApp";
+import { addTestStockItem } from "@test/helpers/stockFixtures";
 import { syncRecalls } from "@workflows/recalls/syncRecalls";
 
 import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "../../dev/providers/sampleProducts";
 
-const { eggs, goatCheese, greekYogurt, wheatBread } = SAMPLE_BARCODES;
+const { darkChocolate, eggs, goatCheese, greekYogurt, wheatBread } = SAMPLE_BARCODES;
 
 const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
 const getStock = (app: TestApp) => listActiveStockItems(app.session.database);
@@ -57,6 +58,23 @@ describe("Put away", () => {
     const row = await findButton(/^Soft wholemeal sandwich bread/);
     expect(within(row).getByText("Contains gluten")).toBeOnTheScreen();
     expect(screen.getByText("1 to check")).toBeOnTheScreen();
+  });
+
+  it("counts a trace among the rows to check", async () => {
+    await scanIntoBatch([darkChocolate, eggs], { profile: { allergens: ["tree_nuts"] } });
+
+    expect(await screen.findByText("1 to check")).toBeOnTheScreen();
+  });
+
+  it("leaves a matching stock item alone when the pack is added separately", async () => {
+    const app = await scanIntoBatch([wheatBread], {
+      seed: (session) => addTestStockItem(session, { name: "Bread", foodId: "bread" }),
+    });
+    await app.user.press(await findButton("Add separately"));
+    await addAll(app);
+
+    const barcodes = (await getStock(app)).map(({ barcode }) => barcode);
+    expect(new Set(barcodes)).toEqual(new Set([null, wheatBread]));
   });
 
   it("shows a recall offline, before the product is known", async () => {

@@ -5,6 +5,7 @@ export const SCAN_BATCH_MIGRATION = `
     barcode TEXT NOT NULL,
     draft TEXT NOT NULL,
     is_edited INTEGER NOT NULL CHECK (is_edited IN (0, 1)),
+    is_separate INTEGER NOT NULL CHECK (is_separate IN (0, 1)),
     scan_index INTEGER NOT NULL
   ) STRICT;
 `;

@@ -40,6 +40,7 @@ export function saveScanBatchEntries(
     barcode: entry.barcode,
     draft: JSON.stringify(entry.draft),
     is_edited: Number(entry.isEdited),
+    is_separate: Number(entry.isSeparate),
     scan_index: entry.scanIndex,
   }));
   return insertRows(executor, SCAN_BATCH_TABLE, rows, ["id"]);

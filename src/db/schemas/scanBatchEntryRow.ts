@@ -12,6 +12,7 @@ export const scanBatchEntryRowSchema = z
     barcode: barcodeColumnSchema,
     draft: createJsonColumnSchema(stockDraftSchema),
     is_edited: booleanColumnSchema,
+    is_separate: booleanColumnSchema,
     scan_index: z.int(),
   })
   .transform((row): ScanBatchEntry => ({
@@ -19,5 +20,6 @@ export const scanBatchEntryRowSchema = z
     barcode: row.barcode,
     draft: row.draft,
     isEdited: row.is_edited,
+    isSeparate: row.is_separate,
     scanIndex: row.scan_index,
   }));

@@ -4,6 +4,7 @@ import type { ProductSummary } from "./product";
 import { MAX_QUANTITY } from "../input/fieldSchemas";
 import type { DietaryProfile } from "../profile/profile";
 import type { MatchKind } from "../recalls/recallMatch";
+import type { Severity } from "../safety/dietRules";
 import { getSafetyVerdict, type SafetyVerdict } from "../safety/verdict";
 import { stockDraftSchema, type StockDraft, type StockItem } from "../stock/stockItem";
 
@@ -13,6 +14,8 @@ export type ScanBatchEntry = {
   barcode: string;
   draft: StockDraft;
   isEdited: boolean;
+  /** The user said that this pack is none of the items stocked without a barcode. */
+  isSeparate: boolean;
   /** Increases with each scan, so the highest is the pack scanned last. */
   scanIndex: number;
 };
@@ -61,6 +64,8 @@ export function getRowVerdict({ product }: ScanBatchRow, profile: DietaryProfile
   return getSafetyVerdict(product ? product.analysis : "pending", profile);
 }
 
-export function hasWarning(row: ScanBatchRow, profile: DietaryProfile): boolean {
-  return row.recallKind !== null || getRowVerdict(row, profile).status === "conflict";
+/** The worst finding about `row`. A recall counts as a conflict; missing data is no finding. */
+export function getWarningSeverity(row: ScanBatchRow, profile: DietaryProfile): Severity | null {
+  if (row.recallKind !== null) return "conflict";
+  return getRowVerdict(row, profile).reasons[0]?.severity ?? null;
 }

@@ -50,7 +50,8 @@ export const scanner = {
     removed_one: "{{count}} product removed",
     removed_other: "{{count}} products removed",
     openProduct: "Details of {{name}}",
-    updatesItem: "updates your stock entry",
+    updatesItem: "Updates “{{name}}” in stock",
+    addSeparately: "Add separately",
     warningAnnouncement: "{{name}} needs checking",
     status: {
       loading: "Looking it up…",

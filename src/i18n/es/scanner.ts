@@ -55,7 +55,8 @@ export const scanner: Translation<typeof source> = {
     removed_one: "{{count}} producto quitado",
     removed_other: "{{count}} productos quitados",
     openProduct: "Ficha de {{name}}",
-    updatesItem: "completa el que ya tienes",
+    updatesItem: "Completa «{{name}}», que ya tienes",
+    addSeparately: "Añadir aparte",
     warningAnnouncement: "Hay que revisar {{name}}",
     status: {
       loading: "Buscando…",

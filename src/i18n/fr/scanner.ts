@@ -55,7 +55,8 @@ export const scanner: Translation<typeof source> = {
     removed_one: "{{count}} produit retiré",
     removed_other: "{{count}} produits retirés",
     openProduct: "Fiche de {{name}}",
-    updatesItem: "complète l’article en stock",
+    updatesItem: "Complète « {{name}} », déjà en stock",
+    addSeparately: "Ajouter à part",
     warningAnnouncement: "{{name}} est à vérifier",
     status: {
       loading: "Recherche en cours…",

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@components/buttons/IconButton";
 import { Notice } from "@components/feedback/Notice";
 import { OfflineChip } from "@components/feedback/OfflineChip";
+import { Row } from "@components/layout/Flex";
 import { Screen } from "@components/layout/Screen";
 import { ScrollContent } from "@components/layout/ScrollContent";
 import { Sheet } from "@components/layout/Sheet";
 import { StackHeader } from "@components/layout/StackHeader";
 import { ProductPriceCard } from "@components/prices/ProductPriceCard";
 import { IngredientsCard } from "@components/safety/IngredientsCard";
+import { SafetyBadge } from "@components/safety/SafetyBadge";
 import { SafetyBanner } from "@components/safety/SafetyBanner";
 import { ProductStockCard } from "@components/stock/ProductStockCard";
 import { useProfile } from "@contexts/ProfileContext";
@@ -40,6 +42,13 @@ export function ProductContent({ product, lookupState, onRetry }: ProductContent
   const recallSubject = { barcode, name, brand };
   const hasOpenRecall = useHasOpenRecall(recallSubject);
 
+  const verdict = getSafetyVerdict(analysis, profile);
+  const verdictSummary =
+    isCompact && verdict.reasons.length > 0 ? (
+      <Row>
+        <SafetyBadge verdict={verdict} />
+      </Row>
+    ) : null;
   const stockSubject = toStockSubject(product);
   const foodFacts = isFoodProduct(product) ? facts : null;
   const isLookupPending = lookupState !== "found" && lookupState !== "unknown";
@@ -64,11 +73,8 @@ export function ProductContent({ product, lookupState, onRetry }: ProductContent
     <Screen header={<StackHeader actions={headerActions} />} footer={footer}>
       <ScrollContent>
         <ProductHeading product={product} />
-        <RecallAndStatus subject={recallSubject}>
-          <SafetyBanner
-            verdict={getSafetyVerdict(analysis, profile)}
-            hasOpenRecall={hasOpenRecall}
-          />
+        <RecallAndStatus subject={recallSubject} summary={verdictSummary}>
+          <SafetyBanner verdict={verdict} hasOpenRecall={hasOpenRecall} />
         </RecallAndStatus>
         {isLookupPending ? <LookupNotice lookupState={lookupState} onRetry={onRetry} /> : null}
         {facts && isInStoreBarcode(barcode) ? (

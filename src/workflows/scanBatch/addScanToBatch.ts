@@ -24,7 +24,14 @@ export async function addScanToBatch(session: Session, barcode: string): Promise
     }
     const subject = toStockSubject(await getOrCreateProduct(transaction, barcode));
     const draft = await suggestStockDraft(transaction, subject, toCalendarDate(clock.getNow()));
-    const entry = { id: generateId(), barcode, draft, isEdited: false, scanIndex };
+    const entry = {
+      id: generateId(),
+      barcode,
+      draft,
+      isEdited: false,
+      isSeparate: false,
+      scanIndex,
+    };
     return saveScanBatchEntries(transaction, [entry]);
   });
   await requestProductLookup(session, barcode);

@@ -60,7 +60,8 @@ export async function resolveScanBatchEntries(
   const resolvedEntries: ResolvedEntry[] = [];
   // Oldest first, so that a later scan never takes the stock item that an earlier one matched.
   for (const { entry, product, draft: scannedDraft } of scans.toReversed()) {
-    const matchingItem = findItemForProduct(unmatchedItems, scannedDraft) ?? null;
+    const candidateItems = entry.isSeparate ? [] : unmatchedItems;
+    const matchingItem = findItemForProduct(candidateItems, scannedDraft) ?? null;
     unmatchedItems = unmatchedItems.filter((item) => item !== matchingItem);
     const draft = matchingItem
       ? mergeWithStockItem(scannedDraft, matchingItem, entry.isEdited)

@@ -12,7 +12,7 @@ import { LiveText } from "@components/typography/LiveText";
 import { Text } from "@components/typography/Text";
 import { SPACING } from "@constants/theme";
 import { useProfile } from "@contexts/ProfileContext";
-import { hasWarning, type ScanBatchRow } from "@domain/product/scanBatch";
+import { getWarningSeverity, type ScanBatchRow } from "@domain/product/scanBatch";
 import { useEditScanBatchEntryMutation, useRemoveScanBatchEntriesMutation } from "@hooks/scanBatch";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
@@ -28,7 +28,8 @@ export function ScanBatchList({ rows }: { rows: ScanBatchRow[] }) {
   const [editedRow, setEditedRow] = useState<ScanBatchRow | null>(null);
   const listRef = useRef<BottomSheetFlatListMethods>(null);
 
-  const warningRows = rows.filter((row) => hasWarning(row, profile));
+  const warningRows = rows.filter((row) => getWarningSeverity(row, profile) !== null);
+  const hasConflict = warningRows.some((row) => getWarningSeverity(row, profile) === "conflict");
   useWarningFeedback(warningRows);
 
   const lastScanIndex = rows[0]?.entry.scanIndex;
@@ -37,12 +38,12 @@ export function ScanBatchList({ rows }: { rows: ScanBatchRow[] }) {
   return (
     <>
       <Row isWrapping justify="space-between" gap="xs" style={styles.header}>
-        <LiveText role="heading" variant="section">
+        <LiveText role="heading" variant="section" maxFontSizeMultiplier={1.2}>
           {t("scanner.batch.title", { count: rows.length })}
         </LiveText>
         {warningRows.length > 0 ? (
           <Badge
-            tone="danger"
+            tone={hasConflict ? "danger" : "warning"}
             label={t("scanner.batch.warningCount", { count: warningRows.length })}
           />
         ) : null}
