@@ -31,6 +31,17 @@ export const scenarios: Scenarios = {
     await capture("camera denied, Put away");
   },
 
+  async "matching item"(app, capture) {
+    await app.openTab("Home");
+    await app.page.getByRole("button", { name: app.t("stock.addWithoutBarcode") }).click();
+    await app.page.getByRole("textbox").first().fill("Yogurt");
+    await app.page.getByRole("button", { name: app.t("stock.editor.add") }).click();
+    await app.navigate("Scanner");
+    await selectPutAway(app);
+    await scanBarcodes(app, [SAMPLE_BARCODES.greekYogurt]);
+    await capture("pack that updates a stock item");
+  },
+
   async "put away"(app, capture) {
     const { butterBiscuits, chickenThighs, eggs, goatCheese, uhtMilk } = SAMPLE_BARCODES;
     await app.evaluate(({ services }) => services.providers.rappelConso.publishFixedRecall());

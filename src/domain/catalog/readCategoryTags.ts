@@ -4,9 +4,9 @@ import { parseTags } from "@data/catalog/parseLists";
 import { TAG_FORM_PATTERNS, TAG_RULES } from "@data/catalog/providerCategories";
 import { DAIRY, DRINKS, GROCERY, type Storage } from "@data/catalog/storage";
 
-import { createLazyValue } from "./createLazyValue";
 import { isKindOf } from "./food";
 import { parseName } from "./parseName";
+import { createLazyValue } from "../text/createLazyValue";
 import { splitWords } from "../text/normalize";
 
 export type TagReading = {

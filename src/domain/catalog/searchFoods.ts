@@ -2,7 +2,7 @@ import { COMMON_FOOD_IDS } from "@data/catalog/commonFoods";
 import { FOODS, type Food } from "@data/catalog/foods";
 import type { Language } from "@data/vocabulary";
 
-import { createLazyValue } from "./createLazyValue";
+import { createLazyValue } from "../text/createLazyValue";
 import { splitWords } from "../text/normalize";
 
 /** `name` is the display name or the synonym that matched, ready to fill a name field. */

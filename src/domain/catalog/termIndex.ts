@@ -19,8 +19,8 @@ import { PRODUCE_WORDS } from "@data/catalog/words/produceWords";
 import type { WordList } from "@data/catalog/words/wordList";
 import { LANGUAGES, type Language } from "@data/vocabulary";
 
-import { createLazyValue } from "./createLazyValue";
 import { getContentWords, stemWord } from "./words";
+import { createLazyValue } from "../text/createLazyValue";
 
 /** A catalog food, or a word that tells only the aisle. */
 export type Noun = { kind: "noun" | "cut"; food: Food | null; storage: Storage };

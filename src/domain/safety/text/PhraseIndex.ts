@@ -10,7 +10,7 @@ export type PhraseMatch<Value> = TokenRange & { value: Value };
 type TrieNode<Value> = { children: Map<string, TrieNode<Value>> | null; values: Value[] };
 
 /** Returns the folded entries of `lists`, each with single spaces. */
-export function parsePhrases(lists: PhraseList | PhraseLists = ""): string[] {
+export function parseFoldedPhrases(lists: PhraseList | PhraseLists = ""): string[] {
   const text = typeof lists === "string" ? lists : Object.values(lists).join(",");
   return foldText(text)
     .replace(/\s+/g, " ")
@@ -32,7 +32,8 @@ export class PhraseIndex<Value> {
   private readonly root: TrieNode<Value> = { children: null, values: [] };
 
   addPhrases(lists: PhraseList | PhraseLists | undefined, value: Value): void {
-    for (const phrase of parsePhrases(lists)) this.addWords(this.root, phrase.split(" "), value);
+    for (const phrase of parseFoldedPhrases(lists))
+      this.addWords(this.root, phrase.split(" "), value);
   }
 
   /** Returns the phrases that start at `tokens[start]`, longest first. */

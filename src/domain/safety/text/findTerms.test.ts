@@ -2,7 +2,7 @@ import { SUBSTANCES } from "@data/safety/substances";
 import { TERM_SETS } from "@data/safety/termSets";
 import { findInText } from "@test/helpers/safetyFixtures";
 
-import { parsePhrases } from "./PhraseIndex";
+import { parseFoldedPhrases } from "./PhraseIndex";
 
 describe("allergen terms", () => {
   it.each([
@@ -200,7 +200,7 @@ describe("other languages", () => {
 });
 
 it.each(SUBSTANCES)("matches every certain term of %s", (substance) => {
-  const texts = parsePhrases(TERM_SETS[substance].certain).map((phrase) =>
+  const texts = parseFoldedPhrases(TERM_SETS[substance].certain).map((phrase) =>
     phrase.replace(/\|\S+/g, ""),
   );
   expect(texts.filter((text) => !findInText(text).includes(substance))).toEqual([]);

@@ -4,10 +4,10 @@ import { SUBSTANCES, type Substance } from "@data/safety/substances";
 import type { TermSet } from "@data/safety/TermSet";
 import { TERM_SETS } from "@data/safety/termSets";
 
-import { memoize } from "./memoize";
-import { parsePhrases, PhraseIndex, type TokenRange } from "./PhraseIndex";
+import { parseFoldedPhrases, PhraseIndex, type TokenRange } from "./PhraseIndex";
 import type { Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
+import { createLazyValue } from "../../text/createLazyValue";
 
 type TermEntry = { substance: Substance; kind: keyof TermSet; isSupportedLanguage: boolean };
 type FragmentEntry = TermEntry & { fragment: string };
@@ -31,7 +31,7 @@ function createOtherLanguageEntry(substance: Substance, kind: keyof TermSet): Te
   return { substance, kind, isSupportedLanguage: false };
 }
 
-const getTermIndex = memoize(() => {
+const getTermIndex = createLazyValue(() => {
   const index = new PhraseIndex<TermEntry>();
   for (const substance of SUBSTANCES) {
     for (const kind of TERM_KINDS) {
@@ -45,11 +45,11 @@ const getTermIndex = memoize(() => {
 });
 
 /** Fragments by their first characters, longest first. */
-const getFragmentIndex = memoize(() => {
+const getFragmentIndex = createLazyValue(() => {
   const entries = SUBSTANCES.flatMap((substance) => {
     const { fragments, lookAlikeFragments } = OTHER_LANGUAGE_TERMS[substance] ?? {};
     const createEntries = (list: string | undefined, kind: keyof TermSet) =>
-      parsePhrases(list).map((fragment) => ({
+      parseFoldedPhrases(list).map((fragment) => ({
         ...createOtherLanguageEntry(substance, kind),
         fragment,
       }));

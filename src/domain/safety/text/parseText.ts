@@ -9,10 +9,10 @@ import {
 } from "@data/safety/markers";
 
 import { findTerms, type TermMatch } from "./findTerms";
-import { memoize } from "./memoize";
 import { PhraseIndex, type PhraseMatch, type TokenRange } from "./PhraseIndex";
 import { tokenize, type Token } from "./tokenize";
 import { defineWordSet } from "./wordSet";
+import { createLazyValue } from "../../text/createLazyValue";
 
 export type Marker = PhraseMatch<MarkerKind>;
 
@@ -30,7 +30,7 @@ export const isStapleWord = defineWordSet(STAPLE_WORDS);
 export const isAlternativeConjunction = defineWordSet(ALTERNATIVE_CONJUNCTIONS);
 export const isConjunction = defineWordSet(`${ALTERNATIVE_CONJUNCTIONS}, ${ADDITIVE_CONJUNCTIONS}`);
 
-const getMarkerIndex = memoize(() => {
+const getMarkerIndex = createLazyValue(() => {
   const index = new PhraseIndex<MarkerKind>();
   for (const kind of Object.keys(MARKERS) as MarkerKind[]) index.addPhrases(MARKERS[kind], kind);
   return index;

@@ -1,6 +1,5 @@
 import { CLAIM_DENIALS } from "@data/safety/markers";
 
-import { memoize } from "./memoize";
 import {
   isAlternativeConjunction,
   isConjunction,
@@ -12,6 +11,7 @@ import {
 } from "./parseText";
 import { PhraseIndex, type TokenRange } from "./PhraseIndex";
 import { isWord, type Token } from "./tokenize";
+import { createLazyValue } from "../../text/createLazyValue";
 
 /** `denied`: the text refuses to promise that the term is absent. */
 export type Qualifier = "negated" | "denied" | "flavour" | "imitation";
@@ -21,7 +21,7 @@ const MAX_LIST_LENGTH = 20;
 const MAX_LINKING_WORDS = 3;
 const MAX_DENIAL_DISTANCE = 10;
 
-const getDenialIndex = memoize(() => {
+const getDenialIndex = createLazyValue(() => {
   const index = new PhraseIndex<true>();
   index.addPhrases(CLAIM_DENIALS, true);
   return index;

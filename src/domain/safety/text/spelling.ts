@@ -1,6 +1,6 @@
 import { CORRECTLY_SPELLED_WORDS, TYPO_TOLERANT_WORDS } from "@data/safety/misspellings";
 
-import { memoize } from "./memoize";
+import { createLazyValue } from "../../text/createLazyValue";
 import { foldText, splitWords } from "../../text/normalize";
 
 const MIN_CORRECTED_LENGTH = 6;
@@ -9,9 +9,9 @@ const PLURAL_ENDING = /^.{2,}[^s][sx]$/;
 const JOINED_ELISION = /^[dl][aeiouh].{3,}/;
 const NON_ASCII = /[^ -~]/;
 
-const getCorrectWords = memoize(() => new Set(splitWords(CORRECTLY_SPELLED_WORDS)));
+const getCorrectWords = createLazyValue(() => new Set(splitWords(CORRECTLY_SPELLED_WORDS)));
 
-const getTolerantWordsByInitial = memoize(() => {
+const getTolerantWordsByInitial = createLazyValue(() => {
   const wordsByInitial = new Map<string, string[]>();
   for (const word of splitWords(TYPO_TOLERANT_WORDS)) {
     wordsByInitial.set(word.charAt(0), [...(wordsByInitial.get(word.charAt(0)) ?? []), word]);
