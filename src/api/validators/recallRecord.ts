@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { listProviderCodes } from "@domain/barcode/upcE";
 import type { Recall, RecallNotice } from "@domain/recalls/recall";
 import {
   findBarcodesInLotText,
@@ -86,7 +87,8 @@ function listBarcodes(record: WireRecord, { lots, notes }: Identification): stri
     ...lots.flatMap(({ lotText }) => findBarcodesInLotText(lotText ?? "")),
     ...freeTexts.flatMap((text) => findBarcodesInText(text ?? "")),
   ];
-  return [...new Set(barcodes)];
+  // A scan matches the key of a UPC-E, and a search matches its 8 printed digits.
+  return [...new Set(barcodes.flatMap(listProviderCodes))];
 }
 
 function buildNotice(record: WireRecord): RecallNotice {
