@@ -33,6 +33,7 @@ export function findItemForProduct<Item extends Pick<ListItem, "barcode" | "name
   product: Pick<ProductSummary, "name" | "foodId">,
 ): Item | undefined {
   const candidates = items.filter((item) => item.barcode === null);
+  if (candidates.length === 0) return undefined;
   const productName = normalizeText(product.name ?? "");
   const foodIds = product.foodId ? getFoodLineage(product.foodId) : [];
   const matches = [
