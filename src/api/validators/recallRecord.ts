@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { listProviderCodes } from "@domain/barcode/upcE";
 import type { Recall, RecallNotice } from "@domain/recalls/recall";
 import {
   findBarcodesInLotText,
@@ -87,8 +86,7 @@ function listBarcodes(record: WireRecord, { lots, notes }: Identification): stri
     ...lots.flatMap(({ lotText }) => findBarcodesInLotText(lotText ?? "")),
     ...freeTexts.flatMap((text) => findBarcodesInText(text ?? "")),
   ];
-  // A scan matches the key of a UPC-E, and a search matches its 8 printed digits.
-  return [...new Set(barcodes.flatMap(listProviderCodes))];
+  return [...new Set(barcodes)];
 }
 
 function buildNotice(record: WireRecord): RecallNotice {

@@ -88,8 +88,7 @@ export function hasLotDetails({ lotText, startDate }: RecallLot): boolean {
 export function listPrintedCodes({ lots, barcodes }: Recall): string[] {
   const listedCodes = [...new Set(lots.flatMap(({ code }) => code ?? []))];
   const listedBarcodes = listedCodes.map(normalizeBarcode);
-  const otherCodes = barcodes.filter((code) => !listedBarcodes.includes(normalizeBarcode(code)));
-  return [...listedCodes, ...otherCodes];
+  return [...listedCodes, ...barcodes.filter((barcode) => !listedBarcodes.includes(barcode))];
 }
 
 /** The allergens of `profile` that the reason of `recall` names. */
