@@ -37,6 +37,11 @@ const MISSING_IN_HERMES = [
   ),
 ].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
 
+const DATE_FNS_INDEX = {
+  name: "date-fns",
+  message: "Metro does not tree-shake: import each function by its path, such as date-fns/addDays.",
+};
+
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 
 module.exports = defineConfig([
@@ -75,6 +80,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "no-console": "error",
+      "no-restricted-imports": ["error", { paths: [DATE_FNS_INDEX] }],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "import/no-restricted-paths": [
         "error",
@@ -94,6 +100,7 @@ module.exports = defineConfig([
       "no-restricted-imports": [
         "error",
         {
+          paths: [DATE_FNS_INDEX],
           patterns: [
             {
               group: ["react", "react-*", "expo", "expo-*", "@expo/*", "@react-native*/*"],

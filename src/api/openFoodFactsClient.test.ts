@@ -1,8 +1,8 @@
 import { createTestServices } from "@test/helpers/createTestServices";
+import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "@test/helpers/sampleData";
+import type { RequestOutcome } from "@test/helpers/sampleData";
 
 import { fetchProduct, fetchProductPhoto } from "./openFoodFactsClient";
-import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "../../dev/providers/sampleProducts";
-import type { RequestOutcome } from "../../dev/standIns/httpStandIn";
 
 const { signal } = new AbortController();
 const PHOTO_URL = "https://images.openfoodfacts.org/images/products/1/front_en.1.200.jpg";

@@ -83,7 +83,7 @@ function createFormatters(language: Language, currency: string) {
     /** The text that a number field starts with: no grouping, the language's decimal separator. */
     formatDecimalInput: (decimal: string) => decimal.replace(".", getDecimalSeparator(language)),
 
-    /** "eggs, milk and flour". Hermes has no `Intl.ListFormat`. */
+    /** "eggs, milk and flour". Hermes has no list formatter. */
     formatList(items: readonly string[]): string {
       const lastItem = items.at(-1) ?? "";
       if (items.length < 2) return lastItem;

@@ -1,5 +1,6 @@
 import { createTestSession } from "@test/helpers/createTestSession";
 import { readUserData } from "@test/helpers/dataFixtures";
+import { SAMPLE_BARCODES, seedProducts } from "@test/helpers/sampleData";
 import { createTestList, recordTestPrice } from "@test/helpers/shoppingFixtures";
 import { addTestStockItem } from "@test/helpers/stockFixtures";
 
@@ -11,8 +12,6 @@ import { updateListItem } from "./shopping/changeListItem";
 import { removeStore } from "./shopping/changeStores";
 import { finishShoppingTrip } from "./shopping/finishShoppingTrip";
 import { consumeStockItems } from "./stock/changeStockItem";
-import { SAMPLE_BARCODES } from "../../dev/providers/sampleProducts";
-import { seedProducts } from "../../dev/seed/seedProducts";
 
 const WRITE_OR_COMMIT = /^\s*(INSERT|UPDATE|DELETE|COMMIT)/;
 

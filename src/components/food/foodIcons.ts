@@ -151,6 +151,8 @@ import wineGlass from "@iconify-icons/fluent-emoji-flat/wine-glass";
 
 import type { IllustrationName } from "@data/catalog/illustrationNames";
 
+import { recolorIcon } from "./recolorIcon";
+
 export const FOOD_ICONS = {
   "adhesive-bandage": adhesiveBandage,
   avocado,
@@ -162,6 +164,7 @@ export const FOOD_ICONS = {
   basket,
   battery,
   beans,
+  "beans-green": recolorIcon(beans, { "#9D5044": "#44911B", "#E39D89": "#C3EF3C" }),
   "beer-mug": beerMug,
   "bell-pepper": bellPepper,
   "bento-box": bentoBox,
@@ -242,7 +245,12 @@ export const FOOD_ICONS = {
   "maple-leaf": mapleLeaf,
   "meat-on-bone": meatOnBone,
   melon,
-  mushroom,
+  // The original is a red toadstool.
+  mushroom: recolorIcon(mushroom, {
+    "#F8312F": "#A56953",
+    "#FBB8AB": "#B97F67",
+    "#FFCE7C": "#E6CBA8",
+  }),
   octopus,
   olive,
   onion,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { SPACING } from "@constants/theme";
+import { MIN_TARGET_SIZE, SPACING } from "@constants/theme";
 import { useIsCompactLayout } from "@hooks/useIsCompactLayout";
 
 import { Column, Row } from "./Flex";
@@ -34,11 +34,14 @@ export function TabHeader({ title, overline, subtitle, actions }: TabHeaderProps
         </Text>
         {renderDetail(subtitle)}
       </Column>
-      <Row gap="sm">{actions}</Row>
+      <Row gap="sm" style={styles.actions}>
+        {actions}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  actions: { minHeight: MIN_TARGET_SIZE },
 });

@@ -1,4 +1,4 @@
-/** Icon names of the Fluent Emoji Flat set. */
+/** Icon names of the Fluent Emoji Flat set, and of its recoloured variants. */
 export type IllustrationName =
   | "adhesive-bandage"
   | "avocado"
@@ -10,6 +10,7 @@ export type IllustrationName =
   | "basket"
   | "battery"
   | "beans"
+  | "beans-green"
   | "beer-mug"
   | "bell-pepper"
   | "bento-box"

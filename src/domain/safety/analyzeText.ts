@@ -8,7 +8,7 @@ import { isOtherContent, isReadable } from "./text/readability";
 
 export type TextAnalysis = {
   findings: Finding[];
-  /** The substances that the text has any word for, even a negated one or a look-alike. */
+  /** The substances that the text has a word for, even a negated one or a look-alike. */
   namedSubstances: Set<Substance>;
   isReadable: boolean;
   isOtherContent: boolean;

@@ -11,11 +11,11 @@ import {
   readUserData,
   restoreBackupFile,
 } from "@test/helpers/dataFixtures";
+import { seedKitchen } from "@test/helpers/sampleData";
 import { createTestList, recordTestPrice } from "@test/helpers/shoppingFixtures";
 import { addTestStockItem, getDateIn } from "@test/helpers/stockFixtures";
 
 import { inspectBackup } from "./inspectBackup";
-import { seedKitchen } from "../../../dev/seed/seedKitchen";
 
 async function createSessionWithItem(name) {
   const session = await createTestSession();

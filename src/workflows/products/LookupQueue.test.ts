@@ -1,14 +1,14 @@
 import { findProduct, listPendingBarcodes } from "@db/repositories/productRepository";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
-
-import { getLookupQueue } from "./LookupQueue";
-import { requestProductLookup } from "./requestProductLookup";
 import {
   generateBarcode,
   SAMPLE_BARCODES,
   SAMPLE_RECORDS,
   UNKNOWN_BARCODE,
-} from "../../../dev/providers/sampleProducts";
+} from "@test/helpers/sampleData";
+
+import { getLookupQueue } from "./LookupQueue";
+import { requestProductLookup } from "./requestProductLookup";
 import { closeSession } from "../session";
 
 const MINUTE_MS = 60_000;

@@ -3,14 +3,10 @@ import { getOrCreateProduct } from "@db/repositories/productRepository";
 import { updateProfile } from "@db/repositories/profileRepository";
 import type { ProductCorrection } from "@domain/product/product";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
+import { SAMPLE_BARCODES, SAMPLE_RECORDS, UNKNOWN_BARCODE } from "@test/helpers/sampleData";
 
 import { correctProduct } from "./correctProduct";
 import { requestProductLookup } from "./requestProductLookup";
-import {
-  SAMPLE_BARCODES,
-  SAMPLE_RECORDS,
-  UNKNOWN_BARCODE,
-} from "../../../dev/providers/sampleProducts";
 
 const DAY_MS = 86_400_000;
 const { darkChocolate, noName, wheatBread } = SAMPLE_BARCODES;

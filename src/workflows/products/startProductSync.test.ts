@@ -5,11 +5,10 @@ import {
   openTestSession,
   type TestSession,
 } from "@test/helpers/createTestSession";
+import { SAMPLE_BARCODES, seedProducts } from "@test/helpers/sampleData";
 
 import { requestProductLookup } from "./requestProductLookup";
 import { startProductSync } from "./startProductSync";
-import { SAMPLE_BARCODES } from "../../../dev/providers/sampleProducts";
-import { seedProducts } from "../../../dev/seed/seedProducts";
 import { closeSession } from "../session";
 
 const { eggs } = SAMPLE_BARCODES;

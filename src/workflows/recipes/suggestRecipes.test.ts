@@ -11,11 +11,10 @@ import {
   listBundledRecipes,
   SOON,
 } from "@test/helpers/recipeFixtures";
+import { SAMPLE_BARCODES, seedProducts } from "@test/helpers/sampleData";
 import { getDateIn, TODAY } from "@test/helpers/stockFixtures";
 
 import { findTopRecipe, suggestRecipes } from "./suggestRecipes";
-import { SAMPLE_BARCODES } from "../../../dev/providers/sampleProducts";
-import { seedProducts } from "../../../dev/seed/seedProducts";
 import { syncRecalls } from "../recalls/syncRecalls";
 import type { Session } from "../session";
 

@@ -6,12 +6,12 @@ import {
   openTestSession,
   type TestSession,
 } from "@test/helpers/createTestSession";
+import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "@test/helpers/sampleData";
 
 import { addScanBatchToStock } from "./addScanBatchToStock";
 import { addScanToBatch } from "./addScanToBatch";
 import { editScanBatchEntry } from "./editScanBatchEntry";
 import { getScanBatch } from "./getScanBatch";
-import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "../../../dev/providers/sampleProducts";
 import { startProductSync } from "../products/startProductSync";
 import { closeSession } from "../session";
 import { addStockItems } from "../stock/addStockItems";

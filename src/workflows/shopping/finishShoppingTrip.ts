@@ -27,7 +27,7 @@ export type ShoppingTrip = {
 
 export type TripSummary = { boughtCount: number; priceCount: number; stockedCount: number };
 
-async function createStockDraft(
+async function suggestDraftForEntry(
   transaction: Executor,
   { barcode, name, foodId, category, product, quantity, unit }: ListEntry,
   today: CalendarDate,
@@ -72,7 +72,7 @@ export async function finishShoppingTrip(
         });
       }
       if (stockItemIds.includes(entry.id)) {
-        drafts.push(await createStockDraft(transaction, entry, today));
+        drafts.push(await suggestDraftForEntry(transaction, entry, today));
       }
     }
 

@@ -1,9 +1,9 @@
 import { getTickedItemIds } from "@db/repositories/listItemRepository";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
+import { SAMPLE_BARCODES } from "@test/helpers/sampleData";
 import { createTestList, readListEntries } from "@test/helpers/shoppingFixtures";
 
 import { tickScannedProduct } from "./tickScannedProduct";
-import { SAMPLE_BARCODES } from "../../../dev/providers/sampleProducts";
 import { getLookupQueue } from "../products/LookupQueue";
 
 const barcode = SAMPLE_BARCODES.greekYogurt;

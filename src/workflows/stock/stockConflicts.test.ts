@@ -1,10 +1,9 @@
 import { updateProfile } from "@db/repositories/profileRepository";
 import { createTestSession, type TestSession } from "@test/helpers/createTestSession";
+import { SAMPLE_BARCODES, seedProducts } from "@test/helpers/sampleData";
 import { addTestStockItem } from "@test/helpers/stockFixtures";
 
 import { dismissStockConflicts, readStockConflicts } from "./stockConflicts";
-import { SAMPLE_BARCODES } from "../../../dev/providers/sampleProducts";
-import { seedProducts } from "../../../dev/seed/seedProducts";
 
 let session: TestSession;
 

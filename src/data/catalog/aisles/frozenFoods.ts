@@ -98,7 +98,7 @@ export const FROZEN_FOODS = {
     es: "Edamame",
     tags: "edamame",
     days: [270, null, 270],
-    illustration: "beans",
+    illustration: "beans-green",
     contains: ["soy"],
   },
   onion_rings: {

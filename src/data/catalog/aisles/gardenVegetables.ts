@@ -97,7 +97,7 @@ export const GARDEN_VEGETABLES = {
     es: "Judías verdes, ejotes, vainitas, chauchas, habichuelas verdes",
     tags: "green-beans",
     days: [4, null, 240],
-    illustration: "beans",
+    illustration: "beans-green",
     variantIds: { canned: "canned_green_beans" },
   },
   peas: {
@@ -107,7 +107,7 @@ export const GARDEN_VEGETABLES = {
     es: "Guisantes, chícharos, arvejas",
     tags: "green-peas",
     days: [3, null, 240],
-    illustration: "beans",
+    illustration: "beans-green",
     variantIds: { canned: "canned_peas", dried: "split_peas" },
   },
   mangetout: {
@@ -116,7 +116,7 @@ export const GARDEN_VEGETABLES = {
     fr: "Pois gourmands, mange-tout",
     es: "Tirabeques",
     days: [4, null, 240],
-    illustration: "beans",
+    illustration: "beans-green",
   },
   broad_beans: {
     ...CHILLED_PRODUCE,
@@ -125,7 +125,7 @@ export const GARDEN_VEGETABLES = {
     es: "Habas, habitas",
     tags: "broad-beans",
     days: [3, null, 240],
-    illustration: "beans",
+    illustration: "beans-green",
     variantIds: { canned: "canned_vegetables" },
   },
   corn_cob: {
