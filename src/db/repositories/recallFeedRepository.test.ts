@@ -47,6 +47,13 @@ it("finds an in-store code, which is listed but is no barcode", async () => {
   expect(await listIds({ searchText: "2451230012349" })).toEqual(["brie"]);
 });
 
+it("finds a word in every month of the backfill", async () => {
+  session = await createTestSession();
+  const records = [-1, -100, -700].map((day) => buildRecord(`${day}`, day, { libelle: "tofu" }));
+  await syncFeed(session, records);
+  expect(await listIds({ searchText: "tofu" })).toEqual(["-1", "-100", "-700"]);
+});
+
 it("finds a word that hundreds of recalls have, newest first", async () => {
   const records = Array.from({ length: 250 }, (_, index) =>
     buildRecord(`ham-${index}`, index === 99 ? 0 : -2, { libelle: "jambon cuit" }),

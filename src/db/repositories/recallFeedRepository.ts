@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { FeedRecall } from "@domain/recalls/recall";
-import { buildWordKey, listQueryWords } from "@domain/recalls/recallSearch";
+import { listQueryWords } from "@domain/recalls/recallSearch";
 import type { RecallCategory } from "@domain/recalls/recallVocabulary";
 
 import type { Executor } from "../Database";
@@ -14,18 +14,28 @@ export type RecallFeedFilter = { category: RecallCategory | null; searchText: st
 const COMMON_WORD_KEY_COUNT = 200;
 const LAST_CHARACTER = "\uffff";
 
+/** Each `YYYY-MM` that has a recall, by one index seek a month. `buildWordKey` starts with it. */
+const STORED_MONTHS = `months (month) AS (
+  SELECT substr(max(published_at), 1, 7) FROM recalls
+  UNION ALL
+  SELECT (SELECT substr(max(published_at), 1, 7) FROM recalls WHERE published_at < month)
+  FROM months WHERE month NOT NULL
+)`;
+
 const candidateRowSchema = z.object({ key_count: z.int(), recall_ids: z.string() });
 
 /** Returns, as JSON, the ids of the recalls that have a rare one of `words`; `null` if none is rare. */
 async function findCandidateIds(executor: Executor, words: string[]): Promise<string | null> {
-  for (const key of words.map(buildWordKey)) {
+  for (const word of words) {
     const [row] = await selectRows(
       executor,
       candidateRowSchema,
-      `SELECT count(*) AS key_count, json_group_array(recall_id) AS recall_ids FROM (
-         SELECT recall_id FROM recall_keys WHERE lookup_key BETWEEN ? AND ? LIMIT ?
+      `WITH RECURSIVE ${STORED_MONTHS}
+       SELECT count(*) AS key_count, json_group_array(recall_id) AS recall_ids FROM (
+         SELECT recall_id FROM months CROSS JOIN recall_keys
+         WHERE lookup_key BETWEEN month || ' ' || ? AND month || ' ' || ? LIMIT ?
        )`,
-      [key, key + LAST_CHARACTER, COMMON_WORD_KEY_COUNT],
+      [word, word + LAST_CHARACTER, COMMON_WORD_KEY_COUNT],
     );
     if (row && row.key_count < COMMON_WORD_KEY_COUNT) return row.recall_ids;
   }

@@ -90,7 +90,10 @@ export async function saveRecalls(
     notice: JSON.stringify(recall.notice),
   }));
   const keysByRecallId = Object.fromEntries(
-    entries.map(({ recall, keys, words }) => [recall.id, [...keys, ...words.map(buildWordKey)]]),
+    entries.map(({ recall, keys, words }) => [
+      recall.id,
+      [...keys, ...words.map((word) => buildWordKey(recall, word))],
+    ]),
   );
 
   await insertRows(transaction, "recalls", recallRows, ["id"]);

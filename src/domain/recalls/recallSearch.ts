@@ -21,6 +21,10 @@ export function listQueryWords(searchText: string): string[] {
   return listDistinctWords(isBarcode ? searchText.replace(/\D/g, "") : searchText);
 }
 
-export function buildWordKey(word: string): string {
-  return `word:${word}`;
+/**
+ * "2027-01 camembert". The month comes first so that one download writes a few neighbouring index
+ * pages, not one page for each word.
+ */
+export function buildWordKey({ publishedAt }: Recall, word: string): string {
+  return `${publishedAt.slice(0, 7)} ${word}`;
 }

@@ -7,7 +7,7 @@ import type { SyncWindow } from "@domain/recalls/recallSync";
 import type { Session } from "../session";
 
 /** Validating and storing this many records, with a WAL checkpoint, stays under 50 ms without a JIT. */
-const BATCH_SIZE = 12;
+const BATCH_SIZE = 16;
 
 /**
  * Fetches `window` whole, then stores its valid records in batches that yield. Returns the id of
