@@ -6,7 +6,7 @@ import { booleanColumnSchema } from "../schemas/columns";
 import { listItemRowSchema, priceRecordRowSchema, storeRowSchema } from "../schemas/shoppingRows";
 import { stockItemRowSchema } from "../schemas/stockItemRow";
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 40;
 
 const rowIdSchema = z.object({ row_id: z.int() });
 

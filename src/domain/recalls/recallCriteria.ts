@@ -143,12 +143,24 @@ export function buildKeyedRecall(recall: Recall): KeyedRecall {
   return { recallId: recall.id, criteria, keys: listRecallKeys(criteria) };
 }
 
+// Every sync, backfill window and list read checks the same items again, so each is parsed once.
+const subjectCache = new Map<string, { criteria: SubjectCriteria; keys: string[] }>();
+const MAX_CACHED_SUBJECT_COUNT = 3000;
+
 export function buildKeyedSubject<Subject extends RecallSubject>(
   subject: Subject,
   aliases?: ProductAliases,
 ): KeyedSubject<Subject> {
-  const criteria = buildSubjectCriteria(subject, aliases);
-  return { subject, criteria, keys: listSubjectKeys(criteria) };
+  const { barcode, name, brand, frenchName } = subject;
+  const cacheKey = JSON.stringify([barcode, name, brand, frenchName, aliases]);
+  let entry = subjectCache.get(cacheKey);
+  if (!entry) {
+    const criteria = buildSubjectCriteria(subject, aliases);
+    entry = { criteria, keys: listSubjectKeys(criteria) };
+    if (subjectCache.size >= MAX_CACHED_SUBJECT_COUNT) subjectCache.clear();
+    subjectCache.set(cacheKey, entry);
+  }
+  return { subject, ...entry };
 }
 
 /** Finds only the recalls that list the barcode of `subject`. */

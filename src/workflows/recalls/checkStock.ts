@@ -22,7 +22,7 @@ import type { RecallSyncState } from "@domain/recalls/recallSync";
 
 import type { Session } from "../session";
 
-const BATCH_SIZE = 150;
+const BATCH_SIZE = 100;
 
 /** A scanned product gets its French name from its cached record instead. */
 function findFrenchName({ barcode, foodId }: CheckedItem, language: Language): string | null {

@@ -6,7 +6,7 @@ import type { SyncWindow } from "@domain/recalls/recallSync";
 
 import type { Session } from "../session";
 
-/** Validating and storing this many records, with a WAL checkpoint, stays under 50 ms without a JIT. */
+/** Keeps validating and storing one batch, with a WAL checkpoint, to about 50 ms without a JIT. */
 const BATCH_SIZE = 16;
 
 /**
