@@ -161,7 +161,7 @@ describe("putting a pack away after the trip", () => {
     app.navigate("Scanner");
     await app.user.press(await screen.findByRole("radio", { name: "Put away" }));
     await app.scanBarcode(barcode);
-    await screen.findByText(/updates your stock entry/);
+    await screen.findByText(/^Updates “.+” in stock$/);
     await pressButton(app, /^Add .*to stock/);
 
     await waitFor(async () =>
